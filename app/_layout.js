@@ -1,0 +1,2 @@
+export { default as ErrorBoundary } from "@/screens/Error/ErrorScreen";
+export { default } from "@/screens/Root/RootLayout";

@@ -1,0 +1,60 @@
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { StyleSheet, View } from "react-native";
+
+import { colors, radii, spacing } from "@/theme/tokens";
+
+import AppText from "./AppText";
+import Button from "./Button";
+import Icon from "./Icon";
+
+const TONES = {
+    error: {
+        backgroundColor: colors.errorBanner,
+        iconColor: colors.white,
+        messageColor: colors.white,
+        buttonVariant: "onError"
+    },
+    notice: {
+        backgroundColor: colors.surface,
+        iconColor: colors.accent,
+        messageColor: colors.textSecondary,
+        buttonVariant: "secondary"
+    }
+};
+
+/** `action` is an optional `{ label, onPress }`. */
+const Banner = ({ tone = "error", icon = TriangleAlert, title, message, action }) => {
+    const { backgroundColor, iconColor, messageColor, buttonVariant } = TONES[tone];
+
+    return (
+        <View role="alert" style={[styles.banner, { backgroundColor }]}>
+            <Icon glyph={icon} color={iconColor} />
+            <View style={styles.texts}>
+                <AppText variant="button" style={styles.title}>
+                    {title}
+                </AppText>
+                <AppText variant="caption" color={messageColor}>
+                    {message}
+                </AppText>
+            </View>
+            {action && <Button isSmall variant={buttonVariant} {...action} />}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    banner: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        justifyContent: "flex-end",
+        gap: spacing.md,
+        padding: spacing.md,
+        paddingLeft: spacing.lg,
+        borderRadius: radii.card
+    },
+    texts: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+    title: { fontSize: 16 }
+});
+
+export default Banner;

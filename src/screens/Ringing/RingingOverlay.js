@@ -1,0 +1,35 @@
+import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+
+import { useKeepAwake } from "@/hooks/useKeepAwake";
+import {
+    selectIsRingActive,
+    selectNapRing,
+    selectSnoozedRings
+} from "@/state/selectors/ringSelectors";
+
+import RingingScreen from "./RingingScreen";
+
+// On iOS the light and the ramp need the app in the foreground.
+const selectIsRingImminent = (state) =>
+    selectNapRing(state) !== null || selectSnoozedRings(state).length > 0;
+
+/** Covers `children` with the ringing screen. They stay mounted, so unsaved input survives. */
+const RingingOverlay = ({ children }) => {
+    const isRingActive = useSelector(selectIsRingActive);
+    const isRingImminent = useSelector(selectIsRingImminent);
+    useKeepAwake(isRingActive || isRingImminent);
+
+    return (
+        <View style={styles.fill}>
+            <View aria-hidden={isRingActive} style={styles.fill}>
+                {children}
+            </View>
+            {isRingActive && <RingingScreen />}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
+
+export default RingingOverlay;

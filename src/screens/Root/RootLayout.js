@@ -1,0 +1,34 @@
+import { DarkTheme, Stack, ThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { useSelector } from "react-redux";
+
+import { selectStorage } from "@/state/reducers/storageReducer";
+import { colors } from "@/theme/tokens";
+
+import StorageErrorScreen from "../Error/StorageErrorScreen";
+import RingingOverlay from "../Ringing/RingingOverlay";
+import Notices from "./Notices";
+
+const NAVIGATION_THEME = {
+    ...DarkTheme,
+    colors: { ...DarkTheme.colors, background: colors.background }
+};
+
+const RootLayout = () => {
+    const { status } = useSelector(selectStorage);
+
+    if (status === "loading") return null;
+    if (status !== "loaded") return <StorageErrorScreen status={status} />;
+
+    return (
+        <ThemeProvider value={NAVIGATION_THEME}>
+            <StatusBar style="light" />
+            <RingingOverlay>
+                <Stack screenOptions={{ headerShown: false, animation: "fade" }} />
+                <Notices />
+            </RingingOverlay>
+        </ThemeProvider>
+    );
+};
+
+export default RootLayout;

@@ -1,0 +1,1 @@
+export { mediaAlarmAudio as alarmAudio } from "./mediaAlarmAudio";

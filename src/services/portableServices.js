@@ -1,0 +1,19 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+
+import { appState } from "./appState";
+import { audio } from "./audio";
+import { clock } from "./clock";
+import { locale } from "./locale";
+import { vibration } from "./vibration";
+
+/** The services that need no native set-up of this app's own. */
+export const portableServices = {
+    appState,
+    audio,
+    clock,
+    ids: { createId: randomUUID },
+    locale,
+    storage: AsyncStorage,
+    vibration
+};

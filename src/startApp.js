@@ -1,0 +1,27 @@
+import { registerRootComponent } from "expo";
+import { AppRegistry } from "react-native";
+
+import App from "./App";
+import AppProviders from "./components/AppProviders";
+import LockScreenRoot from "./screens/Ringing/LockScreenRoot";
+import { startStore } from "./state/startStore";
+
+/** Starts the store and registers the main root and Android's lock-screen root. */
+export const startApp = (services) => {
+    const store = startStore(services);
+
+    const MainRoot = () => (
+        <AppProviders store={store} services={services}>
+            <App />
+        </AppProviders>
+    );
+
+    const RingRoot = () => (
+        <AppProviders store={store} services={services}>
+            <LockScreenRoot />
+        </AppProviders>
+    );
+
+    AppRegistry.registerComponent("ring", () => RingRoot);
+    registerRootComponent(MainRoot);
+};
