@@ -1,0 +1,45 @@
+import { screen } from "expo-router/testing-library";
+
+import { pressButton, renderApp } from "../support/renderApp";
+
+const renderWithAlarmsText = (text) =>
+    renderApp({
+        configureDevice: ({ services }) =>
+            services.storage.items.set("slowdawn/alarms", text)
+    });
+
+test("a failed write is shown and Retry saves it", async () => {
+    const { services } = await renderApp({ route: "/nap" });
+    services.storage.isWriteFailing = true;
+    await pressButton("Start");
+    expect(screen.getByText("Changes aren’t saved")).toBeOnTheScreen();
+
+    services.storage.isWriteFailing = false;
+    await pressButton("Retry");
+
+    expect(services.storage.getCollection("alarms")).toMatchObject([{ kind: "nap" }]);
+});
+
+test("damage is reported until it is acknowledged", async () => {
+    const { restartApp } = await renderWithAlarmsText("{");
+    await restartApp();
+
+    await pressButton("OK");
+    await restartApp();
+
+    expect(screen.queryByText("Some saved data was damaged")).toBeNull();
+});
+
+test("a newer storage format asks for an update", async () => {
+    await renderWithAlarmsText('{"version":2}');
+
+    expect(screen.getByText("Update Slowdawn")).toBeOnTheScreen();
+});
+
+test("an unknown route leads back to Home", async () => {
+    await renderApp({ route: "/unknown" });
+
+    await pressButton("Go to the clock");
+
+    expect(screen).toHavePathname("/");
+});

@@ -1,0 +1,43 @@
+import { clickButton, jumpTo, openApp, test } from "../e2e/support/appPage";
+import { captureScreen } from "./captureScreen";
+
+test("nap set-up", async ({ page }) => {
+    await openApp(page, {
+        route: "/nap",
+        permissions: {},
+        configureServices: ({ permissions }) => {
+            permissions.promptAnswer = "denied";
+        }
+    });
+    await captureScreen(page, "nap-ready");
+    await clickButton(page, /Wake me with/);
+    await captureScreen(page, "nap-wake-mode");
+    await clickButton(page, "Close");
+    await clickButton(page, "Start");
+    await captureScreen(page, "nap-permission-primer");
+    await clickButton(page, "Continue");
+    await captureScreen(page, "nap-permission-denied");
+});
+
+test("nap from start to snooze", async ({ page }) => {
+    await openApp(page, { route: "/nap" });
+    await clickButton(page, "Start");
+    await captureScreen(page, "nap-running");
+    await jumpTo(page, "2027-01-11T14:06");
+    await captureScreen(page, "nap-dimmed");
+    await jumpTo(page, "2027-01-11T14:15:20");
+    await captureScreen(page, "ring-sunrise-start");
+    await jumpTo(page, "2027-01-11T14:17:20");
+    await captureScreen(page, "ring-sunrise-middle");
+    await clickButton(page, "Pause until 14:20");
+    await captureScreen(page, "nap-paused");
+    await jumpTo(page, "2027-01-11T14:20:30");
+    await captureScreen(page, "ring-ringing");
+    await clickButton(page, "Snooze");
+    await captureScreen(page, "nap-snoozed");
+});
+
+test("unknown route", async ({ page }) => {
+    await openApp(page, { route: "/unknown" });
+    await captureScreen(page, "error-not-found");
+});
