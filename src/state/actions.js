@@ -5,3 +5,6 @@ export const clockTicked = createAction("clock/ticked");
 
 /** The payload maps each stored collection's name to its validated data. */
 export const storageLoaded = createAction("storage/loaded");
+
+/** Dispatched before a sound or wake-up preview plays, so that other playback yields. */
+export const previewStarted = createAction("audio/previewStarted");

@@ -27,6 +27,9 @@ export const formatTimeOfDay = (timeMinutes, timeFormat) =>
 export const formatLongDate = (instant, { timeZone }) =>
     moment.tz(instant, timeZone).format("dddd D MMMM");
 
+export const formatShortDate = (instant, { timeZone }) =>
+    moment.tz(instant, timeZone).format("ddd D MMM");
+
 /** Formats the two most significant units: "45 min", "8 h 13 min", "2 d 3 h". */
 export const formatDuration = (durationMin) => {
     const days = Math.floor(durationMin / MINUTES_PER_DAY);

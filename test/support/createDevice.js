@@ -3,14 +3,18 @@ import { startStore } from "@/state/startStore";
 import { createDeviceFakes } from "../../dev/createDeviceFakes";
 import { createFakeAlarmAudio } from "./fakeAlarmAudio";
 import { createFakeAppState } from "./fakeAppState";
+import { createFakeAudio } from "./fakeAudio";
+import { createFakeBrowser } from "./fakeBrowser";
+import { createFakePlaylistClient } from "./fakePlaylistClient";
 import { createFakeStorage } from "./fakeStorage";
 import { createFakeVibration } from "./fakeVibration";
 import { TIME_ZONE, parseTime } from "./fixtures";
 
 /** Creates the stand-ins whose state ends with the process. */
-const createProcessFakes = (isActive) => ({
-    alarmAudio: createFakeAlarmAudio(),
-    appState: createFakeAppState(isActive),
+const createProcessFakes = (network) => ({
+    alarmAudio: createFakeAlarmAudio({ network }),
+    audio: createFakeAudio({ network }),
+    appState: createFakeAppState(),
     vibration: createFakeVibration()
 });
 
@@ -28,12 +32,15 @@ export const createDevice = ({
 
     let idCount = 0;
     const clock = { getNow: () => Date.now(), getTimeZone: () => device.timeZone };
+    const deviceFakes = createDeviceFakes({ clock, platform });
     const services = {
-        ...createDeviceFakes({ clock, platform }),
-        ...createProcessFakes(false),
+        ...deviceFakes,
+        ...createProcessFakes(deviceFakes.network),
+        browser: createFakeBrowser(),
         clock,
         ids: { createId: () => `id-${++idCount}` },
         locale: { getPreferences: () => device.locale },
+        playlistClient: createFakePlaylistClient({ network: deviceFakes.network }),
         storage: createFakeStorage(collections)
     };
     const { notificationGateway, foregroundService } = services;
@@ -58,7 +65,7 @@ export const createDevice = ({
             jest.setSystemTime(now);
             notificationGateway.addEventListener(null);
             foregroundService.registerRunner(null);
-            Object.assign(services, createProcessFakes(false));
+            Object.assign(services, createProcessFakes(deviceFakes.network));
             device.store = null;
         },
 

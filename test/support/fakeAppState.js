@@ -1,6 +1,6 @@
-export const createFakeAppState = (isInitiallyActive) => {
+export const createFakeAppState = () => {
     const listeners = [];
-    let isActive = isInitiallyActive;
+    let isActive = false;
 
     return {
         isActive: () => isActive,

@@ -5,9 +5,15 @@ import { idSchema } from "./fields";
 export const settingsSchema = v.object({
     autostart: v.boolean(),
     keepAwake: v.boolean(),
-    // null follows the device.
+    // use24h and units follow the device while null.
     use24h: v.nullable(v.boolean()),
-    clockColor: v.pipe(v.string(), v.hexColor())
+    units: v.nullable(v.picklist(["metric", "imperial"])),
+    clockColor: v.pipe(v.string(), v.hexColor()),
+    sleepMusicId: idSchema,
+    lastLat: v.nullable(v.number()),
+    lastLon: v.nullable(v.number()),
+    // null when lastLat and lastLon came from the device's location.
+    placeName: v.nullable(v.string())
 });
 
 export const napSettingsSchema = v.object({

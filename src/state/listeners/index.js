@@ -1,11 +1,17 @@
 import { registerBrightnessListener } from "./brightnessListener";
 import { registerClockListener } from "./clockListener";
 import { registerCommitListeners } from "./commitListeners";
+import { registerPlaybackListener } from "./playbackListener";
 import { registerRingListener } from "./ringListener";
+import { registerSoundFilesListener } from "./soundFilesListener";
+import { registerWeatherListener } from "./weatherListener";
 
 export const registerListeners = (startListening, services) => {
     registerClockListener(startListening, services);
     registerCommitListeners(startListening);
     registerBrightnessListener(startListening, services);
     registerRingListener(startListening, services);
+    registerPlaybackListener(startListening, services);
+    registerSoundFilesListener(startListening, services);
+    registerWeatherListener(startListening, services);
 };

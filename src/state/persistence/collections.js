@@ -2,8 +2,21 @@ import * as v from "valibot";
 
 import { adjustPlanSchema } from "@/domain/schemas/adjustPlanSchema";
 import { alarmSchema } from "@/domain/schemas/alarmSchema";
+import { breathingSettingsSchema } from "@/domain/schemas/breathingSettingsSchema";
+import { countdownSchema } from "@/domain/schemas/countdownSchema";
+import { meditationSettingsSchema } from "@/domain/schemas/meditationSettingsSchema";
 import { ringEventSchema } from "@/domain/schemas/ringEventSchema";
 import { napSettingsSchema, settingsSchema } from "@/domain/schemas/settingsSchema";
+import { sleepSettingsSchema } from "@/domain/schemas/sleepSettingsSchema";
+import { soundSchema } from "@/domain/schemas/soundSchema";
+import { weatherCacheSchema } from "@/domain/schemas/weatherCacheSchema";
+
+import { selectBreathingSettings } from "../reducers/breathingSettingsReducer";
+import { selectCountdowns } from "../reducers/countdownsReducer";
+import { selectMeditationSettings } from "../reducers/meditationSettingsReducer";
+import { selectSleepSettings } from "../reducers/sleepSettingsReducer";
+import { selectUserSounds } from "../reducers/soundsReducer";
+import { selectWeatherCache } from "../reducers/weatherReducer";
 
 /** One storage key each. `schema` is an array schema or an object schema. */
 export const COLLECTIONS = [
@@ -33,5 +46,27 @@ export const COLLECTIONS = [
         name: "napSettings",
         schema: napSettingsSchema,
         selectData: (state) => state.napSettings
+    },
+    { name: "sounds", schema: v.array(soundSchema), selectData: selectUserSounds },
+    {
+        name: "countdowns",
+        schema: v.array(countdownSchema),
+        selectData: selectCountdowns
+    },
+    { name: "weatherCache", schema: weatherCacheSchema, selectData: selectWeatherCache },
+    {
+        name: "sleepSettings",
+        schema: sleepSettingsSchema,
+        selectData: selectSleepSettings
+    },
+    {
+        name: "breathingSettings",
+        schema: breathingSettingsSchema,
+        selectData: selectBreathingSettings
+    },
+    {
+        name: "meditationSettings",
+        schema: meditationSettingsSchema,
+        selectData: selectMeditationSettings
     }
 ];

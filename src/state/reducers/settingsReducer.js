@@ -7,12 +7,19 @@ const settingsSlice = createSettingsSlice("settings", {
     autostart: true,
     keepAwake: true,
     use24h: null,
-    clockColor: "#ff6b3d"
+    units: null,
+    clockColor: "#ff6b3d",
+    sleepMusicId: "night-piano",
+    lastLat: null,
+    lastLon: null,
+    placeName: null
 });
 
 export const settingsChanged = settingsSlice.actions.changed;
 
 export const selectSettings = (state) => state.settings;
+
+export const selectUnits = (state) => state.settings.units ?? state.device.locale.units;
 
 const selectUse24h = (state) => state.settings.use24h ?? state.device.locale.use24h;
 

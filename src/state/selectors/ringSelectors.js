@@ -28,3 +28,6 @@ export const selectUnacknowledgedMisses = createSelector(
             ({ state, isMissAcknowledged }) => state === "missed" && !isMissAcknowledged
         )
 );
+
+export const selectNextAlarmRing = (state) =>
+    selectRings(state).find(({ alarm }) => alarm.kind === "alarm") ?? null;

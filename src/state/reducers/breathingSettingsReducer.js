@@ -1,0 +1,3 @@
+export const selectBreathingSettings = (state) => state.breathingSettings;
+
+export default (state = {}) => state;

@@ -1,0 +1,3 @@
+export const selectCountdowns = (state) => state.countdowns;
+
+export default (state = []) => state;

@@ -1,0 +1,3 @@
+export const selectMeditationSettings = (state) => state.meditationSettings;
+
+export default (state = {}) => state;

@@ -1,0 +1,3 @@
+export const selectPlayback = (state) => state.playback;
+
+export default (state = {}) => state;

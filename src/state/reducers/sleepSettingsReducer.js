@@ -1,0 +1,3 @@
+export const selectSleepSettings = (state) => state.sleepSettings;
+
+export default (state = {}) => state;

@@ -1,0 +1,3 @@
+export const selectUserSounds = (state) => state.sounds;
+
+export default (state = []) => state;

@@ -1,0 +1,3 @@
+export const selectWeatherCache = (state) => state.weather;
+
+export default (state = {}) => state;
