@@ -1,0 +1,26 @@
+// Metro bundles an asset only if its path is a string literal.
+export const BUILTIN_SOUND_SOURCES = {
+    "morning-birds": require("../../../assets/audio/sounds/morning-birds.m4a"),
+    rain: require("../../../assets/audio/sounds/rain.m4a"),
+    waves: require("../../../assets/audio/sounds/waves.m4a"),
+    stream: require("../../../assets/audio/sounds/stream.m4a"),
+    river: require("../../../assets/audio/sounds/river.m4a"),
+    waterfall: require("../../../assets/audio/sounds/waterfall.m4a"),
+    thunderstorm: require("../../../assets/audio/sounds/thunderstorm.m4a"),
+    wind: require("../../../assets/audio/sounds/wind.m4a"),
+    crickets: require("../../../assets/audio/sounds/crickets.m4a"),
+    fireplace: require("../../../assets/audio/sounds/fireplace.m4a"),
+    "wind-chimes": require("../../../assets/audio/sounds/wind-chimes.m4a"),
+    fan: require("../../../assets/audio/sounds/fan.m4a"),
+    clock: require("../../../assets/audio/sounds/clock.m4a"),
+    "record-hiss": require("../../../assets/audio/sounds/record-hiss.m4a"),
+    "white-noise": require("../../../assets/audio/sounds/white-noise.m4a"),
+    "pink-noise": require("../../../assets/audio/sounds/pink-noise.m4a"),
+    "brown-noise": require("../../../assets/audio/sounds/brown-noise.m4a"),
+    "sunrise-piano": require("../../../assets/audio/sounds/sunrise-piano.m4a"),
+    "porch-guitar": require("../../../assets/audio/sounds/porch-guitar.m4a"),
+    "meadow-flute": require("../../../assets/audio/sounds/meadow-flute.m4a"),
+    "night-piano": require("../../../assets/audio/sounds/night-piano.m4a"),
+    "moonlit-harp": require("../../../assets/audio/sounds/moonlit-harp.m4a"),
+    starlight: require("../../../assets/audio/sounds/starlight.m4a")
+};
