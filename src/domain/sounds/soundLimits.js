@@ -1,0 +1,9 @@
+export const MAX_SOUNDS_PER_KIND = 100;
+export const MAX_SOUND_NAME_LENGTH = 60;
+export const MAX_STREAM_URL_LENGTH = 2000;
+
+export const MAX_AUDIO_FILE_MB = 200;
+export const MAX_AUDIO_FILE_BYTES = MAX_AUDIO_FILE_MB * 1024 * 1024;
+
+export const MAX_PLAYLIST_KB = 64;
+export const MAX_PLAYLIST_BYTES = MAX_PLAYLIST_KB * 1024;
