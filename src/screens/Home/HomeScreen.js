@@ -1,5 +1,5 @@
 import { useRouter } from "expo-router";
-import Bed from "lucide-react-native/icons/bed";
+import Settings from "lucide-react-native/icons/settings";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
@@ -17,6 +17,7 @@ import { PALETTES } from "@/theme/palettes";
 import { spacing } from "@/theme/tokens";
 import { formatLongDate, formatTimeParts } from "@/utils/format";
 
+import FeatureGrid from "./FeatureGrid";
 import RingNotices from "./RingNotices";
 
 const HomeScreen = () => {
@@ -45,16 +46,12 @@ const HomeScreen = () => {
             <HeroLayout hero={clock}>
                 <PermissionBanner />
                 <RingNotices />
-                <View style={styles.centered}>
-                    <IconButton
-                        label="Nap"
-                        icon={Bed}
-                        onPress={() => router.navigate("/nap")}
-                    />
-                    <AppText aria-hidden variant="caption">
-                        Nap
-                    </AppText>
-                </View>
+                <IconButton
+                    label="Settings"
+                    icon={Settings}
+                    onPress={() => router.navigate("/settings")}
+                />
+                <FeatureGrid />
             </HeroLayout>
         </Screen>
     );

@@ -1,0 +1,80 @@
+import { useRouter } from "expo-router";
+import AlarmClock from "lucide-react-native/icons/alarm-clock";
+import AudioWaveform from "lucide-react-native/icons/audio-waveform";
+import Bed from "lucide-react-native/icons/bed";
+import CloudSun from "lucide-react-native/icons/cloud-sun";
+import Flashlight from "lucide-react-native/icons/flashlight";
+import Flower2 from "lucide-react-native/icons/flower-2";
+import Hourglass from "lucide-react-native/icons/hourglass";
+import Sunset from "lucide-react-native/icons/sunset";
+import Wind from "lucide-react-native/icons/wind";
+import { StyleSheet, View } from "react-native";
+
+import AppText from "@/components/AppText";
+import Icon from "@/components/Icon";
+import Touchable from "@/components/Touchable";
+import { useLayout } from "@/hooks/useLayout";
+import { colors, radii, sizes, spacing } from "@/theme/tokens";
+import { clamp } from "@/utils/math";
+
+const FEATURES = [
+    { label: "Alarms", icon: AlarmClock, route: "/alarms" },
+    { label: "Nap", icon: Bed, route: "/nap" },
+    { label: "Sleep timer", icon: Sunset, route: "/sleep-timer" },
+    { label: "Sounds", icon: AudioWaveform, route: "/sounds" },
+    { label: "Breathing", icon: Wind, route: "/breathing" },
+    { label: "Meditation", icon: Flower2, route: "/meditation" },
+    { label: "Torch", icon: Flashlight, route: "/torch" },
+    { label: "Weather", icon: CloudSun, route: "/weather" },
+    { label: "Countdowns", icon: Hourglass, route: "/countdowns" }
+];
+
+const PORTRAIT_ROWS = [FEATURES.slice(0, 5), FEATURES.slice(5)];
+const MAX_CELL_WIDTH = 104;
+
+const FeatureGrid = () => {
+    const router = useRouter();
+    const { width, isLandscape } = useLayout();
+    const rows = isLandscape ? [FEATURES] : PORTRAIT_ROWS;
+    const cellWidth = Math.min(width * (isLandscape ? 0.092 : 0.19), MAX_CELL_WIDTH);
+    const diameter = Math.max(cellWidth * 0.62, sizes.touchTarget);
+
+    const renderFeature = ({ label, icon, route }) => (
+        <Touchable
+            key={route}
+            onPress={() => router.navigate(route)}
+            style={[styles.cell, { minWidth: cellWidth }]}
+        >
+            <View style={[styles.circle, { width: diameter, height: diameter }]}>
+                <Icon glyph={icon} size={diameter * 0.45} />
+            </View>
+            <AppText variant="caption" style={{ fontSize: clamp(cellWidth / 6, 11, 15) }}>
+                {label}
+            </AppText>
+        </Touchable>
+    );
+
+    return rows.map((features, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+            {features.map(renderFeature)}
+        </View>
+    ));
+};
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        justifyContent: "center",
+        rowGap: spacing.sm
+    },
+    cell: { alignItems: "center", gap: spacing.xs },
+    circle: {
+        alignItems: "center",
+        justifyContent: "center",
+        borderRadius: radii.round,
+        backgroundColor: colors.control
+    }
+});
+
+export default FeatureGrid;
