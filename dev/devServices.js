@@ -4,7 +4,6 @@ import { backButton } from "@/services/backButton";
 import { brightness as androidBrightness } from "@/services/brightness.android";
 import { brightness as iosBrightness } from "@/services/brightness.ios";
 import { keepAwake } from "@/services/keepAwake";
-import { mediaAlarmAudio } from "@/services/mediaAlarmAudio";
 import { portableServices } from "@/services/portableServices";
 
 import { createDeviceFakes } from "./createDeviceFakes";
@@ -22,7 +21,7 @@ export const devServices = {
     ...portableServices,
     ...createDeviceFakes({ clock, platform: Platform.OS === "ios" ? "ios" : "android" }),
     ...EXPO_GO_SERVICES[Platform.OS],
-    alarmAudio: mediaAlarmAudio,
+    alarmAudio: portableServices.mediaAlarmAudio,
     appState,
     clock
 };

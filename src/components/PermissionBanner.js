@@ -21,6 +21,9 @@ const selectMissingPermission = (state) => {
     return needsPrompt ? "notifications" : getDeniedPermission(permissions);
 };
 
+export const selectHasPermissionBanner = (state) =>
+    selectMissingPermission(state) !== null || selectHasSyncFailed(state);
+
 /** The red banner for whatever keeps alarms from ringing. Renders nothing otherwise. */
 const PermissionBanner = () => {
     const dispatch = useDispatch();

@@ -6,6 +6,7 @@ import { audio } from "./audio";
 import { browser } from "./browser";
 import { clock } from "./clock";
 import { locale } from "./locale";
+import { mediaAlarmAudio } from "./mediaAlarmAudio";
 import { playlistClient } from "./playlistClient";
 import { vibration } from "./vibration";
 
@@ -18,6 +19,7 @@ export const portableServices = {
     clock,
     ids: { createId: randomUUID },
     locale,
+    mediaAlarmAudio,
     storage: AsyncStorage,
     vibration
 };

@@ -68,9 +68,8 @@ const MIN_TINTED_TEXT_CONTRAST = 5;
 
 /** Returns the ringing screen's colours: those whose text reads best on the sky at `progress`. */
 export const getSunriseRingColors = (progress) => {
-    const [skyTop, skyMiddle] = getSunrisePalette(progress).sky;
-    // The clock block spans this part of the gradient.
-    const backgrounds = [mixHsl(skyTop, skyMiddle, 0.2), skyMiddle];
+    // The clock lies between the sky's top and middle colours.
+    const backgrounds = getSunrisePalette(progress).sky.slice(0, 2);
     const getWorstContrast = ({ text }) =>
         Math.min(...backgrounds.map((background) => getContrastRatio(text, background)));
     const [tinted, light, dark] = SUNRISE_RING_COLORS;

@@ -15,6 +15,7 @@ const createProcessFakes = (network) => ({
     alarmAudio: createFakeAlarmAudio({ network }),
     audio: createFakeAudio({ network }),
     appState: createFakeAppState(),
+    mediaAlarmAudio: createFakeAlarmAudio({ network }),
     vibration: createFakeVibration()
 });
 

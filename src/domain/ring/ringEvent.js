@@ -35,6 +35,9 @@ export const getRingAt = ({ resumeAt, scheduledAt }) => resumeAt ?? scheduledAt;
 
 /** Returns the start of light or sound, whichever is first. */
 export const getRampStartAt = ({ alarm, ringEvent }) => {
+    // A test alarm has no ramp, so that the user can lock the phone before it rings.
+    if (alarm.kind === "test") return getRingAt(ringEvent);
+
     const leadMin = Math.max(
         getSunriseLeadMin(alarm),
         hasSound(alarm) ? alarm.rampMin : 0

@@ -4,20 +4,16 @@ import { useSelector } from "react-redux";
 import { useKeepAwake } from "@/hooks/useKeepAwake";
 import {
     selectIsRingActive,
-    selectNapRing,
-    selectSnoozedRings
+    selectIsRingImminent
 } from "@/state/selectors/ringSelectors";
 
 import RingingScreen from "./RingingScreen";
-
-// On iOS the light and the ramp need the app in the foreground.
-const selectIsRingImminent = (state) =>
-    selectNapRing(state) !== null || selectSnoozedRings(state).length > 0;
 
 /** Covers `children` with the ringing screen. They stay mounted, so unsaved input survives. */
 const RingingOverlay = ({ children }) => {
     const isRingActive = useSelector(selectIsRingActive);
     const isRingImminent = useSelector(selectIsRingImminent);
+    // On iOS the light and the ramp need the app in the foreground.
     useKeepAwake(isRingActive || isRingImminent);
 
     return (

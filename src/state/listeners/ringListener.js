@@ -5,6 +5,7 @@ import { SECOND_MS } from "@/utils/time";
 import { createRingSound } from "../audio/createRingSound";
 import { brightnessRequested } from "../reducers/brightnessReducer";
 import {
+    appStateChanged,
     ringConfirmed,
     selectIsAppActive,
     selectIsServiceRunning,
@@ -95,7 +96,15 @@ export const registerRingListener = (
     };
 
     startListening({
-        predicate: createChangePredicate(selectActiveRings, selectCanOutput),
-        effect: (action, listenerApi) => updateOutput(listenerApi)
+        predicate: createChangePredicate(
+            selectActiveRings,
+            selectIsAppActive,
+            selectIsServiceRunning
+        ),
+        effect: (action, listenerApi) => {
+            // Android cancels a vibration when the screen turns off, so the pattern restarts.
+            if (appStateChanged.match(action)) updateVibration(false);
+            updateOutput(listenerApi);
+        }
     });
 };

@@ -31,3 +31,6 @@ export const selectUnacknowledgedMisses = createSelector(
 
 export const selectNextAlarmRing = (state) =>
     selectRings(state).find(({ alarm }) => alarm.kind === "alarm") ?? null;
+
+export const selectIsRingImminent = (state) =>
+    selectNapRing(state) !== null || selectSnoozedRings(state).length > 0;
