@@ -7,12 +7,19 @@ const AUDIO_MODE = {
     interruptionMode: "doNotMix"
 };
 
+// By default iOS deactivates the session 100 ms after a pause unless another player is
+// audible by then, which would silence an alarm that is still loading.
+const PLAYER_OPTIONS = { keepAudioSessionActive: true };
+
+// The iOS default is unlimited, which would put a track out of step with its captions.
+const SEEK_TOLERANCE_MS = 0;
+
 /** Plays on the media stream. */
 export const audio = {
     /** `onStatus` receives `{ position, duration, isPlaying, didFinish }`, times in seconds. */
     createPlayer: ({ source, volume, isLooping, onStatus, onError }) => {
-        const player = createAudioPlayer(source);
-        let isReleased = false;
+        const player = createAudioPlayer(source, PLAYER_OPTIONS);
+        let isPlayRequested = false;
 
         player.volume = volume;
         player.loop = isLooping;
@@ -25,27 +32,47 @@ export const audio = {
             onStatus({
                 position: status.currentTime,
                 duration: status.duration,
-                isPlaying: status.playing,
+                // A buffering iOS player is neither playing nor paused.
+                isPlaying: status.playing || !player.paused,
                 didFinish: status.didJustFinish
             });
         });
 
+        const pause = () => {
+            isPlayRequested = false;
+            player.pause();
+        };
+
         return {
             play: async () => {
+                isPlayRequested = true;
                 try {
                     await setAudioModeAsync(AUDIO_MODE);
-                    if (!isReleased) player.play();
+                    if (isPlayRequested) player.play();
                 } catch (error) {
-                    onError(error);
+                    if (isPlayRequested) onError(error);
                 }
             },
+            pause,
+            seekTo: (position) =>
+                player.seekTo(position, SEEK_TOLERANCE_MS, SEEK_TOLERANCE_MS),
             setVolume: (nextVolume) => {
                 player.volume = nextVolume;
             },
+            /** Android stops background playback after about 3 min unless one player calls this. */
+            showLockScreenControls: (title) =>
+                player.setActiveForLockScreen(
+                    true,
+                    { title, artist: "Slowdawn" },
+                    {
+                        isLiveStream: isLooping,
+                        showSeekBackward: !isLooping,
+                        showSeekForward: !isLooping
+                    }
+                ),
             release: () => {
-                isReleased = true;
                 subscription.remove();
-                player.pause();
+                pause();
                 player.remove();
                 player.release();
             }

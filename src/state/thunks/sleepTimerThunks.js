@@ -1,0 +1,51 @@
+import { getTimerFadeOut } from "@/domain/sleep/sleepTimer";
+import { NO_SOUND_ID } from "@/domain/sounds/builtinSounds";
+
+import { loopsStarted } from "../reducers/playbackReducer";
+import { selectSettings } from "../reducers/settingsReducer";
+import { selectSleepSettings } from "../reducers/sleepSettingsReducer";
+
+// Used when the brightness cannot be read. It is low, because the room is probably dark.
+const FALLBACK_SUNSET_BRIGHTNESS = 0.2;
+
+const createLayers = (soundId, volume) =>
+    soundId === NO_SOUND_ID ? [] : [{ soundId, volume }];
+
+export const startSleepTimer =
+    () =>
+    async (dispatch, getState, { services: { brightness, clock } }) => {
+        const { timerDurationMin, timerSoundId, timerVolume, hasSunset } =
+            selectSleepSettings(getState());
+        const sunsetBrightness = hasSunset
+            ? await brightness.getLevel().catch(() => FALLBACK_SUNSET_BRIGHTNESS)
+            : null;
+
+        dispatch(
+            loopsStarted({
+                kind: "timer",
+                title: "Sleep timer",
+                route: "/sleep-timer",
+                endsOnNightClock: true,
+                layers: createLayers(timerSoundId, timerVolume),
+                fadeOut: getTimerFadeOut(timerDurationMin, clock.getNow()),
+                sunsetBrightness
+            })
+        );
+    };
+
+/** Plays Home's sleep music with the timer's volume and duration. */
+export const startSleepMusic =
+    () =>
+    (dispatch, getState, { services: { clock } }) => {
+        const { timerDurationMin, timerVolume } = selectSleepSettings(getState());
+
+        dispatch(
+            loopsStarted({
+                kind: "music",
+                title: "Sleep music",
+                route: "/",
+                layers: createLayers(selectSettings(getState()).sleepMusicId, timerVolume),
+                fadeOut: getTimerFadeOut(timerDurationMin, clock.getNow())
+            })
+        );
+    };
