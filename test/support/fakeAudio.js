@@ -2,7 +2,14 @@ const STATUS_INTERVAL_MS = 500;
 
 const isStream = (source) => /^https?:/i.test(source.uri ?? "");
 
-const createFakePlayer = ({ audio, network, onStatus, onError, onRelease, ...fields }) => {
+const createFakePlayer = ({
+    audio,
+    network,
+    onStatus,
+    onError,
+    onRelease,
+    ...fields
+}) => {
     let intervalId;
     let updatedAt = Date.now();
     let isReleased = false;

@@ -19,7 +19,8 @@ export const createLoopMixer = ({ resolveSource, onError, ...playerOptions }) =>
 
     const updatePlayers = () => {
         const players = channels.map(({ player }) => player).filter(Boolean);
-        for (const player of players) player.updatePlayback(playback.status === "playing");
+        for (const player of players)
+            player.updatePlayback(playback.status === "playing");
 
         if (players.includes(lockScreenPlayer)) return;
         lockScreenPlayer = players[0];
@@ -73,7 +74,8 @@ export const createLoopMixer = ({ resolveSource, onError, ...playerOptions }) =>
             });
 
             for (const channel of previousChannels)
-                if (channel.player && !channels.includes(channel)) stopPlayer(channel.player);
+                if (channel.player && !channels.includes(channel))
+                    stopPlayer(channel.player);
             updatePlayers();
         },
 

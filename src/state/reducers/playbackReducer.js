@@ -13,6 +13,7 @@ const IDLE_PLAYBACK = {
     title: null,
     // The route of the screen that controls this playback.
     route: null,
+    // Read by NightClockHandover.
     endsOnNightClock: false,
     layers: [],
     // With `{ startAt, endAt }` the layers fade out and finish at `endAt`.
@@ -43,7 +44,13 @@ const playbackSlice = createSlice({
          */
         trackStarted: (state, { payload: track }) => {
             const { title, route, endsOnNightClock } = track;
-            return createPlayback({ kind: "track", title, route, endsOnNightClock, track });
+            return createPlayback({
+                kind: "track",
+                title,
+                route,
+                endsOnNightClock,
+                track
+            });
         },
 
         /** Moves a playing or paused track. The payload is clamped to its duration. */
@@ -69,8 +76,8 @@ const playbackSlice = createSlice({
         /** The user's Stop. Loops fade out briefly; a track stops at once. */
         playbackStopped: () => IDLE_PLAYBACK,
 
-        /** Stops at once, so that a ring has the audio output to itself. */
-        playbackPreempted: () => IDLE_PLAYBACK,
+        /** Stops at once, with no fade and no handover to the night clock. */
+        playbackCancelled: () => IDLE_PLAYBACK,
 
         playbackFinished: (state) => {
             state.status = "finished";
@@ -90,10 +97,10 @@ const playbackSlice = createSlice({
 export const {
     loopsChanged,
     loopsStarted,
+    playbackCancelled,
     playbackFailed,
     playbackFinished,
     playbackPaused,
-    playbackPreempted,
     playbackResumed,
     playbackStopped,
     trackProgressed,

@@ -5,10 +5,10 @@ import { findBuiltinSound } from "@/domain/sounds/builtinSounds";
 import { selectIsAppActive } from "../reducers/deviceReducer";
 import {
     loopsChanged,
+    playbackCancelled,
     playbackFailed,
     playbackFinished,
     playbackPaused,
-    playbackPreempted,
     playbackResumed,
     selectActivePlaybackKind,
     selectPlayback,
@@ -19,7 +19,10 @@ import { selectActiveRings } from "../selectors/ringSelectors";
 
 // Players report twice a second, so these thunks dispatch only when something changes.
 
-/** Ends the playback if a ring needs the audio output or the stop time has passed. */
+/**
+ * Ends the playback if a ring needs the audio output or the stop time has passed. In the
+ * background it is cancelled, so that the app does not open on the night clock next day.
+ */
 export const endPlaybackIfDue =
     () =>
     (dispatch, getState, { services }) => {
@@ -29,8 +32,9 @@ export const endPlaybackIfDue =
         const now = services.clock.getNow();
         const { fadeOut } = selectPlayback(state);
         if (shouldYieldToRings(selectActiveRings(state), now))
-            dispatch(playbackPreempted());
-        else if (fadeOut && now >= fadeOut.endAt) dispatch(playbackFinished());
+            dispatch(playbackCancelled());
+        else if (fadeOut && now >= fadeOut.endAt)
+            dispatch(selectIsAppActive(state) ? playbackFinished() : playbackCancelled());
     };
 
 export const handlePlayingChange = (isPlaying) => (dispatch, getState) => {

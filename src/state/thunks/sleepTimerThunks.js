@@ -44,7 +44,10 @@ export const startSleepMusic =
                 kind: "music",
                 title: "Sleep music",
                 route: "/",
-                layers: createLayers(selectSettings(getState()).sleepMusicId, timerVolume),
+                layers: createLayers(
+                    selectSettings(getState()).sleepMusicId,
+                    timerVolume
+                ),
                 fadeOut: getTimerFadeOut(timerDurationMin, clock.getNow())
             })
         );
