@@ -1,19 +1,24 @@
 import { Platform } from "react-native";
 
 import { backButton } from "@/services/backButton";
+import { battery } from "@/services/battery";
 import { brightness as androidBrightness } from "@/services/brightness.android";
 import { brightness as iosBrightness } from "@/services/brightness.ios";
+import { files } from "@/services/files";
 import { keepAwake } from "@/services/keepAwake";
+import { location } from "@/services/location";
 import { portableServices } from "@/services/portableServices";
+import { sharing } from "@/services/sharing";
 
 import { createDeviceFakes } from "./createDeviceFakes";
 import { createOffsetClock } from "./createOffsetClock";
 
 const { clock, appState } = createOffsetClock(portableServices);
 
+const PHONE_SERVICES = { backButton, battery, files, keepAwake, location, sharing };
 const EXPO_GO_SERVICES = {
-    android: { backButton, brightness: androidBrightness, keepAwake },
-    ios: { backButton, brightness: iosBrightness, keepAwake }
+    android: { ...PHONE_SERVICES, brightness: androidBrightness },
+    ios: { ...PHONE_SERVICES, brightness: iosBrightness }
 };
 
 /** Real services wherever Expo Go and a browser allow them, and stand-ins elsewhere. */

@@ -1,6 +1,7 @@
 import { registerBrightnessListener } from "./brightnessListener";
 import { registerClockListener } from "./clockListener";
 import { registerCommitListeners } from "./commitListeners";
+import { registerGoodMorningListener } from "./goodMorningListener";
 import { registerPlaybackListener } from "./playbackListener";
 import { registerRingListener } from "./ringListener";
 import { registerSoundFilesListener } from "./soundFilesListener";
@@ -14,4 +15,5 @@ export const registerListeners = (startListening, services) => {
     registerPlaybackListener(startListening, services);
     registerSoundFilesListener(startListening, services);
     registerWeatherListener(startListening, services);
+    registerGoodMorningListener(startListening);
 };

@@ -5,6 +5,7 @@ import brightness from "./brightnessReducer";
 import clock from "./clockReducer";
 import countdowns from "./countdownsReducer";
 import device from "./deviceReducer";
+import goodMorning from "./goodMorningReducer";
 import meditationSettings from "./meditationSettingsReducer";
 import napSettings from "./napSettingsReducer";
 import nightClock from "./nightClockReducer";
@@ -21,6 +22,7 @@ export default combineReducers({
     brightness,
     clock,
     device,
+    goodMorning,
     napSettings,
     nightClock,
     schedule,
