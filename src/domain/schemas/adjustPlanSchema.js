@@ -7,6 +7,8 @@ export const adjustPlanSchema = v.object({
     alarmId: idSchema,
     kind: v.picklist(["jetLag", "timeChange"]),
     targetZone: v.string(),
+    // The destination of a jet-lag plan.
+    placeName: v.optional(v.string()),
     departureDate: dateSchema,
     stepMin: v.picklist([10, 60]),
     targetOffsetMin: v.pipe(v.number(), v.integer()),

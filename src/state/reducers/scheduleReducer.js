@@ -1,6 +1,8 @@
 import { createSlice, original } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 
+import { applyAlarmSave, applyAlarmSwitch, upsertAlarm } from "@/domain/edits/alarmEdits";
+import { applySkip, cancelSkip } from "@/domain/edits/skipEdits";
 import { advanceRingEvents } from "@/domain/ring/advanceRingEvents";
 import { applyRingAction } from "@/domain/ring/ringActions";
 
@@ -33,6 +35,12 @@ const scheduleSlice = createSlice({
         fixedAlarmStarted: createEditReducer(({ alarms }, fixedAlarm) => ({
             alarms: [...alarms.filter(({ kind }) => kind !== fixedAlarm.kind), fixedAlarm]
         })),
+
+        alarmSaved: createEditReducer(applyAlarmSave),
+        alarmSwitched: createEditReducer(applyAlarmSwitch),
+        alarmRestored: createEditReducer(upsertAlarm),
+        nextRingSkipped: createEditReducer(applySkip),
+        skipCancelled: createEditReducer(cancelSkip),
 
         alarmDeleted: createEditReducer(({ alarms }, alarmId) => ({
             alarms: alarms.filter(({ id }) => id !== alarmId)
@@ -75,10 +83,15 @@ const scheduleSlice = createSlice({
 
 export const {
     alarmDeleted,
+    alarmRestored,
+    alarmSaved,
+    alarmSwitched,
     fixedAlarmStarted,
     missesAcknowledged,
+    nextRingSkipped,
     ringAnswered,
-    ringSoundFailed
+    ringSoundFailed,
+    skipCancelled
 } = scheduleSlice.actions;
 
 export default scheduleSlice.reducer;
