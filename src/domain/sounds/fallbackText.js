@@ -6,9 +6,13 @@ import {
     SOUND_START_TIMEOUT,
     SOUND_UNPLAYABLE,
     STREAM_HTTP_ERROR,
+    STREAM_IS_WEB_PAGE,
     STREAM_OFFLINE
 } from "../errors";
+import { FALLBACK_SOUND_ID, findBuiltinSound } from "./builtinSounds";
 import { MAX_PLAYLIST_KB } from "./soundLimits";
+
+export const FALLBACK_SOUND_NAME = findBuiltinSound(FALLBACK_SOUND_ID).name;
 
 const REASON_TEXTS = {
     [SOUND_MISSING]: "The sound is no longer on this phone.",
@@ -17,6 +21,7 @@ const REASON_TEXTS = {
     [SOUND_DROPPED]: "The sound cut out.",
     [STREAM_OFFLINE]: "No connection to the station.",
     [STREAM_HTTP_ERROR]: "The station isn’t available.",
+    [STREAM_IS_WEB_PAGE]: "The address is a web page, not a stream.",
     [PLAYLIST_INVALID]: "The station’s playlist has no stream.",
     [PLAYLIST_TOO_LARGE]: `The station’s playlist is over ${MAX_PLAYLIST_KB} KB.`
 };

@@ -9,6 +9,7 @@ import { selectTimeFormat } from "@/state/reducers/settingsReducer";
 import { formatTime } from "@/utils/format";
 
 import DismissSlider from "./DismissSlider";
+import FallbackNotice from "./FallbackNotice";
 
 const RingControls = ({ rings, ringColors }) => {
     const dispatch = useDispatch();
@@ -29,6 +30,7 @@ const RingControls = ({ rings, ringColors }) => {
 
     return (
         <>
+            <FallbackNotice ringColors={ringColors} />
             {!isRinging(firstRing) && (
                 <RingButton
                     label={`Pause until ${formatTime(firstRing.ringEvent.scheduledAt, timeFormat)}`}
