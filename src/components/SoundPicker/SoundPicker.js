@@ -1,25 +1,92 @@
-import { BUILTIN_SOUNDS, NO_SOUND_ID } from "@/domain/sounds/builtinSounds";
+import { useState } from "react";
+import { useStore } from "react-redux";
 
-import Card from "../Card";
-import RadioRow from "../RadioRow";
-import Sheet from "../Sheet";
+import { selectSound } from "@/state/selectors/soundSelectors";
 
-const SOUND_OPTIONS = [...BUILTIN_SOUNDS, { id: NO_SOUND_ID, name: "None" }];
+import Button from "../Button";
+import ChipGroup from "../ChipGroup";
+import OverlayScreen from "../OverlayScreen";
+import BuiltinSoundsTab from "./BuiltinSoundsTab";
+import OwnFilesTab from "./OwnFilesTab";
+import PickerLayout from "./PickerLayout";
+import RadioTab from "./RadioTab";
+import SelectionCard from "./SelectionCard";
+import SoundEditorSheet from "./SoundEditorSheet";
+import { useSoundPreview } from "./useSoundPreview";
 
-/** For Screen's `overlay`. */
-const SoundPicker = ({ selectedSoundId, onSelect, onClose }) => (
-    <Sheet title="Sound" onClose={onClose}>
-        <Card>
-            {SOUND_OPTIONS.map(({ id, name }) => (
-                <RadioRow
-                    key={id}
-                    label={name}
-                    isSelected={id === selectedSoundId}
-                    onPress={() => onSelect(id)}
-                />
-            ))}
-        </Card>
-    </Sheet>
-);
+const TAB_OPTIONS = [
+    { value: "builtin", label: "Sounds" },
+    { value: "userFile", label: "My files" },
+    { value: "radio", label: "Radio" }
+];
+
+/**
+ * For Screen's `overlay`. `purpose` is "wake" or "sleep". Each choice calls
+ * `onSelect(soundId)` and plays at `previewVolume`; the picker stays open until `onClose`.
+ */
+const SoundPicker = ({ purpose, previewVolume, selectedSoundId, onSelect, onClose }) => {
+    const store = useStore();
+    const findSound = (soundId) => selectSound(store.getState(), soundId);
+    const preview = useSoundPreview({ purpose, previewVolume });
+    const [tabName, setTabName] = useState(findSound(selectedSoundId)?.kind ?? "builtin");
+    const [editedSound, setEditedSound] = useState(null);
+
+    const changeSelection = (soundId) => {
+        preview.stopPreview();
+        onSelect(soundId);
+    };
+
+    const previewSelection = (soundId) => {
+        const sound = findSound(soundId);
+        changeSelection(soundId);
+        if (sound) preview.startPreview(sound);
+    };
+
+    const openEditor = (sound) => {
+        preview.stopPreview();
+        setEditedSound(sound);
+    };
+
+    const tabProps = { selectedSoundId, onSelect: previewSelection };
+    const tabs = {
+        builtin: <BuiltinSoundsTab purpose={purpose} {...tabProps} />,
+        userFile: (
+            <OwnFilesTab onAdded={changeSelection} onEdit={openEditor} {...tabProps} />
+        ),
+        radio: <RadioTab purpose={purpose} onEdit={openEditor} {...tabProps} />
+    };
+
+    return (
+        <OverlayScreen
+            title="Sound"
+            headerAction={<Button isSmall label="Done" onPress={onClose} />}
+            onClose={onClose}
+            overlay={
+                editedSound && (
+                    <SoundEditorSheet
+                        sound={editedSound}
+                        previewOptions={{ purpose, previewVolume }}
+                        onAdded={changeSelection}
+                        onClose={() => setEditedSound(null)}
+                    />
+                )
+            }
+        >
+            <PickerLayout
+                tabs={
+                    <ChipGroup
+                        label="Source"
+                        options={TAB_OPTIONS}
+                        selectedValue={tabName}
+                        onSelect={setTabName}
+                    />
+                }
+                selection={<SelectionCard soundId={selectedSoundId} preview={preview} />}
+            >
+                {tabs[tabName]}
+            </PickerLayout>
+        </OverlayScreen>
+    );
+};
 
 export default SoundPicker;
