@@ -3,7 +3,7 @@ import Square from "lucide-react-native/icons/square";
 import { useDispatch, useSelector } from "react-redux";
 
 import { NO_SOUND_ID } from "@/domain/sounds/builtinSounds";
-import { playbackStopped, selectPlayback } from "@/state/reducers/playbackReducer";
+import { playbackStopped, selectIsPlaying } from "@/state/reducers/playbackReducer";
 import { selectSettings } from "@/state/reducers/settingsReducer";
 import { selectRemainingMin } from "@/state/selectors/selectRemainingMin";
 import { selectSoundName } from "@/state/selectors/soundSelectors";
@@ -21,10 +21,7 @@ const SleepMusicButton = () => {
     const dispatch = useDispatch();
     const { sleepMusicId } = useSelector(selectSettings);
     const musicName = useSelector((state) => selectSoundName(state, sleepMusicId));
-    const isPlaying = useSelector((state) => {
-        const { kind, status } = selectPlayback(state);
-        return kind === "music" && status === "playing";
-    });
+    const isPlaying = useSelector((state) => selectIsPlaying(state, "music"));
     const remainingMin = useSelector(selectRemainingMin);
 
     if (isPlaying) {

@@ -114,6 +114,9 @@ export const selectPlayback = (state) => state.playback;
 export const selectActivePlaybackKind = ({ playback }) =>
     isActive(playback) ? playback.kind : null;
 
+export const selectIsPlaying = ({ playback }, kind) =>
+    playback.kind === kind && playback.status === "playing";
+
 /** Selects the playback if it holds the track `trackId`, otherwise an idle playback. */
 export const selectTrackPlayback = ({ playback }, trackId) =>
     playback.track?.id === trackId ? playback : IDLE_PLAYBACK;

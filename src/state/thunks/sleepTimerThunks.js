@@ -1,9 +1,12 @@
 import { getTimerFadeOut } from "@/domain/sleep/sleepTimer";
 import { NO_SOUND_ID } from "@/domain/sounds/builtinSounds";
 
-import { loopsStarted } from "../reducers/playbackReducer";
+import { loopsChanged, loopsStarted, selectPlayback } from "../reducers/playbackReducer";
 import { selectSettings } from "../reducers/settingsReducer";
-import { selectSleepSettings } from "../reducers/sleepSettingsReducer";
+import {
+    selectSleepSettings,
+    sleepSettingsChanged
+} from "../reducers/sleepSettingsReducer";
 
 // Used when the brightness cannot be read. It is low, because the room is probably dark.
 const FALLBACK_SUNSET_BRIGHTNESS = 0.2;
@@ -32,6 +35,16 @@ export const startSleepTimer =
             })
         );
     };
+
+/** Stores `timerVolume` and applies it to the running timer. */
+export const changeTimerVolume = (timerVolume) => (dispatch, getState) => {
+    const layers = selectPlayback(getState()).layers.map((layer) => ({
+        ...layer,
+        volume: timerVolume
+    }));
+    dispatch(sleepSettingsChanged({ timerVolume }));
+    dispatch(loopsChanged({ layers }));
+};
 
 /** Plays Home's sleep music with the timer's volume and duration. */
 export const startSleepMusic =

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from "react-native";
+
+import AppText from "@/components/AppText";
+import RangeSlider from "@/components/RangeSlider";
+import { TIMER_DURATION_RANGE } from "@/domain/sleep/sleepTimer";
+import { sizes, spacing } from "@/theme/tokens";
+
+const STEP_MIN = 5;
+
+const DurationSlider = ({ durationMin, onChange }) => (
+    <View style={styles.row}>
+        <AppText aria-hidden variant="caption">
+            {TIMER_DURATION_RANGE.minimum}
+        </AppText>
+        <RangeSlider
+            label="Minutes"
+            range={TIMER_DURATION_RANGE}
+            step={STEP_MIN}
+            value={durationMin}
+            onChange={onChange}
+        />
+        <AppText aria-hidden variant="caption">
+            {TIMER_DURATION_RANGE.maximum}
+        </AppText>
+    </View>
+);
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.md,
+        width: "100%",
+        maxWidth: sizes.panelWidth,
+        marginTop: "auto",
+        paddingHorizontal: spacing.xs
+    }
+});
+
+export default DurationSlider;
