@@ -34,14 +34,14 @@ const NightClockHandover = ({ children }) => {
         selectHandoverFields,
         shallowEqual
     );
-    const { isAfterSleepAid } = useSelector(selectNightClock);
+    const { isDimmed } = useSelector(selectNightClock);
     const mustStayInForeground = useMustStayInForeground();
     // On any other route the user may have unsaved input.
     const canHandOver = useSelector(selectIsAppActive) && [route, "/"].includes(pathname);
     const isKeptAwake = canHandOver && mustStayInForeground && status === "playing";
     const { isIdle, resetIdle } = useIdleTimeout({
         timeoutMs: IDLE_TIMEOUT_MS,
-        isEnabled: isKeptAwake && !needsScreen && !isAfterSleepAid
+        isEnabled: isKeptAwake && !needsScreen && !isDimmed
     });
     useKeepAwake(isKeptAwake);
 
