@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native";
 import AppText from "@/components/AppText";
 import RangeSlider from "@/components/RangeSlider";
 import { TIMER_DURATION_RANGE } from "@/domain/sleep/sleepTimer";
-import { sizes, spacing } from "@/theme/tokens";
+import { colors, spacing } from "@/theme/tokens";
 
 const STEP_MIN = 5;
 
 const DurationSlider = ({ durationMin, onChange }) => (
     <View style={styles.row}>
-        <AppText aria-hidden variant="caption">
+        <AppText aria-hidden variant="caption" color={colors.textSecondary}>
             {TIMER_DURATION_RANGE.minimum}
         </AppText>
         <RangeSlider
@@ -19,22 +19,14 @@ const DurationSlider = ({ durationMin, onChange }) => (
             value={durationMin}
             onChange={onChange}
         />
-        <AppText aria-hidden variant="caption">
-            {TIMER_DURATION_RANGE.maximum}
+        <AppText aria-hidden variant="caption" color={colors.textSecondary}>
+            {TIMER_DURATION_RANGE.maximum} min
         </AppText>
     </View>
 );
 
 const styles = StyleSheet.create({
-    row: {
-        flexDirection: "row",
-        alignItems: "center",
-        gap: spacing.md,
-        width: "100%",
-        maxWidth: sizes.panelWidth,
-        marginTop: "auto",
-        paddingHorizontal: spacing.xs
-    }
+    row: { flexDirection: "row", alignItems: "center", gap: spacing.md }
 });
 
 export default DurationSlider;

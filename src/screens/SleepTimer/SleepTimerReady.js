@@ -1,5 +1,6 @@
 import Sunset from "lucide-react-native/icons/sunset";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import Button from "@/components/Button";
@@ -15,6 +16,7 @@ import SwitchRow from "@/components/SwitchRow";
 import VolumeRow from "@/components/VolumeRow";
 import { getSoundIcon } from "@/components/soundIcons";
 import { canStartTimer, getTimerFadeOut } from "@/domain/sleep/sleepTimer";
+import { useLayout } from "@/hooks/useLayout";
 import { selectNow } from "@/state/reducers/clockReducer";
 import {
     selectSleepSettings,
@@ -22,25 +24,26 @@ import {
 } from "@/state/reducers/sleepSettingsReducer";
 import { selectSoundName } from "@/state/selectors/soundSelectors";
 import { startSleepTimer } from "@/state/thunks/sleepTimerThunks";
-import { PALETTES } from "@/theme/palettes";
 import { getSunsetPalette } from "@/theme/sunset";
+import { sizes } from "@/theme/tokens";
 
 import DurationSlider from "./DurationSlider";
+import NightScenery from "./NightScenery";
 import TimerReadout from "./TimerReadout";
-import { useSceneryLayout } from "./useSceneryLayout";
+import { useSunsetLayout } from "./useSunsetLayout";
 
 const SUNSET_START_PALETTE = getSunsetPalette(0);
 
 const SleepTimerReady = () => {
     const dispatch = useDispatch();
-    const sceneryLayout = useSceneryLayout();
+    const { isLandscape } = useLayout();
+    const sunsetLayout = useSunsetLayout();
     const now = useSelector(selectNow);
     const sleepSettings = useSelector(selectSleepSettings);
     const { timerDurationMin, timerSoundId, timerVolume, hasSunset } = sleepSettings;
     const soundName = useSelector((state) => selectSoundName(state, timerSoundId));
     const [isPickerOpen, setIsPickerOpen] = useState(false);
     const canStart = canStartTimer(sleepSettings);
-    const palette = hasSunset ? SUNSET_START_PALETTE : PALETTES.night;
 
     const createSetter = (fieldName) => (value) =>
         dispatch(sleepSettingsChanged({ [fieldName]: value }));
@@ -55,6 +58,19 @@ const SleepTimerReady = () => {
         />
     );
 
+    const background = hasSunset ? (
+        <SceneryBackground palette={SUNSET_START_PALETTE} {...sunsetLayout} />
+    ) : (
+        <NightScenery />
+    );
+
+    const durationSlider = (
+        <DurationSlider
+            durationMin={timerDurationMin}
+            onChange={createSetter("timerDurationMin")}
+        />
+    );
+
     const hero = (
         <>
             <TimerReadout
@@ -62,21 +78,16 @@ const SleepTimerReady = () => {
                 unitText="minutes"
                 endAt={getTimerFadeOut(timerDurationMin, now).endAt}
             />
-            <DurationSlider
-                durationMin={timerDurationMin}
-                onChange={createSetter("timerDurationMin")}
-            />
+            {isLandscape && <Card style={styles.sliderCard}>{durationSlider}</Card>}
         </>
     );
 
     return (
-        <Screen
-            background={<SceneryBackground palette={palette} {...sceneryLayout} />}
-            overlay={picker}
-        >
+        <Screen background={background} overlay={picker}>
             <ScreenHeader title="Sleep timer" />
             <HeroLayout hero={hero}>
                 <Card>
+                    {!isLandscape && durationSlider}
                     <LinkRow
                         icon={getSoundIcon(timerSoundId)}
                         label="Sound"
@@ -106,5 +117,9 @@ const SleepTimerReady = () => {
         </Screen>
     );
 };
+
+const styles = StyleSheet.create({
+    sliderCard: { width: "100%", maxWidth: sizes.panelWidth, marginTop: "auto" }
+});
 
 export default SleepTimerReady;

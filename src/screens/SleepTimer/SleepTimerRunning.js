@@ -3,18 +3,16 @@ import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated"
 import { useDispatch, useSelector } from "react-redux";
 
 import HiddenSystemBars from "@/components/HiddenSystemBars";
-import SceneryBackground from "@/components/Scenery/SceneryBackground";
 import Screen from "@/components/Screen";
 import ScreenHeader from "@/components/ScreenHeader";
 import { useIdleTimeout } from "@/hooks/useIdleTimeout";
 import { playbackStopped, selectPlayback } from "@/state/reducers/playbackReducer";
-import { PALETTES } from "@/theme/palettes";
 import { durations } from "@/theme/tokens";
 import { SECOND_MS } from "@/utils/time";
 
+import NightScenery from "./NightScenery";
 import Sunset from "./Sunset";
 import TimerControls from "./TimerControls";
-import { useSceneryLayout } from "./useSceneryLayout";
 
 const CONTROLS_TIMEOUT_MS = 8 * SECOND_MS;
 // A screen reader may need longer than CONTROLS_TIMEOUT_MS to reach the Stop button.
@@ -22,7 +20,6 @@ const ACCESSIBILITY_ACTIONS = [{ name: "stop", label: "Stop" }];
 
 const SleepTimerRunning = () => {
     const dispatch = useDispatch();
-    const sceneryLayout = useSceneryLayout();
     const { fadeOut, sunsetBrightness } = useSelector(selectPlayback);
     const { isIdle, resetIdle } = useIdleTimeout({
         timeoutMs: CONTROLS_TIMEOUT_MS,
@@ -36,7 +33,7 @@ const SleepTimerRunning = () => {
 
     const background =
         sunsetBrightness === null ? (
-            <SceneryBackground palette={PALETTES.night} {...sceneryLayout} />
+            <NightScenery />
         ) : (
             <Sunset fadeOut={fadeOut} startBrightness={sunsetBrightness} />
         );

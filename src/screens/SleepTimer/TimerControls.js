@@ -48,7 +48,7 @@ const TimerControls = () => {
             )}
             <KeepOpenNotice />
             {layers.length > 0 && (
-                <Card style={styles.card}>
+                <Card>
                     <VolumeRow
                         volume={layers[0].volume}
                         onChange={(volume) => dispatch(changeTimerVolume(volume))}
@@ -58,12 +58,14 @@ const TimerControls = () => {
             <Button
                 variant="secondary"
                 label="Stop"
+                style={styles.stopButton}
                 onPress={() => dispatch(playbackStopped())}
             />
         </HeroLayout>
     );
 };
 
-const styles = StyleSheet.create({ card: { backgroundColor: colors.glass } });
+// The opaque fill keeps the label readable over the bright horizon in landscape.
+const styles = StyleSheet.create({ stopButton: { backgroundColor: colors.surface } });
 
 export default TimerControls;

@@ -48,12 +48,17 @@ const PresetMixList = () => {
             <LinearGradient
                 colors={SCRIM_COLORS}
                 start={{ x: 0, y: 0.5 }}
-                end={{ x: 0.8, y: 0.5 }}
+                locations={[0, 0.45, 0.76]}
+                end={{ x: 1, y: 0.5 }}
                 style={StyleSheet.absoluteFill}
             />
-            {id === selectedId && (
-                <View style={[StyleSheet.absoluteFill, styles.outline]} />
-            )}
+            <View
+                style={[
+                    StyleSheet.absoluteFill,
+                    styles.outline,
+                    id === selectedId && styles.selectedOutline
+                ]}
+            />
             <AppText variant="title">{name}</AppText>
             <AppText variant="caption">{describeLayers(layers)}</AppText>
         </Touchable>
@@ -78,7 +83,8 @@ const styles = StyleSheet.create({
         borderRadius: radii.card,
         backgroundColor: colors.surface
     },
-    outline: { borderWidth: 1.5, borderColor: colors.accent, borderRadius: radii.card }
+    outline: { borderWidth: 1, borderColor: colors.control, borderRadius: radii.card },
+    selectedOutline: { borderWidth: 1.5, borderColor: colors.accent }
 });
 
 export default PresetMixList;

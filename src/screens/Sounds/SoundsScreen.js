@@ -18,62 +18,61 @@ const MAX_FIXED_PANEL_FONT_SCALE = 1.3;
 const SoundsScreen = () => {
     const { isLandscape, isCompact, fontScale } = useLayout();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
-    const areLayersFixed = !isCompact && fontScale <= MAX_FIXED_PANEL_FONT_SCALE;
+    // An inline panel scrolls with the tiles, and only its controls stay fixed.
+    const isPanelInline =
+        !isLandscape && (isCompact || fontScale > MAX_FIXED_PANEL_FONT_SCALE);
     const controls = <MixControls onStopTimePress={() => setIsSheetOpen(true)} />;
+    const sheet = isSheetOpen && <StopTimeSheet onClose={() => setIsSheetOpen(false)} />;
 
-    const renderPanel = (footer) => (
-        <View style={styles.panel}>
+    const mixPanel = (
+        <View style={[styles.panel, isLandscape && styles.fullHeightPanel]}>
             <MixLayers />
-            {footer}
-        </View>
-    );
-
-    const landscapeLayout = (
-        <View style={styles.columns}>
-            <View style={styles.column}>
-                <SoundBrowser />
-            </View>
-            <View style={styles.column}>
-                <ScrollContent style={styles.sidebar}>
-                    {renderPanel(controls)}
-                </ScrollContent>
-            </View>
-        </View>
-    );
-
-    const portraitLayout = (
-        <View style={[styles.column, styles.centered]}>
-            <SoundBrowser>{!areLayersFixed && renderPanel()}</SoundBrowser>
-            <View style={styles.footer}>
-                {areLayersFixed ? renderPanel(controls) : controls}
-            </View>
+            {!isPanelInline && controls}
         </View>
     );
 
     return (
-        <Screen
-            overlay={
-                isSheetOpen && <StopTimeSheet onClose={() => setIsSheetOpen(false)} />
-            }
-        >
+        <Screen overlay={sheet}>
             <ScreenHeader title="Sounds" />
-            {isLandscape ? landscapeLayout : portraitLayout}
+            <View style={isLandscape ? styles.landscape : styles.portrait}>
+                <View style={styles.browser}>
+                    <SoundBrowser>{isPanelInline && mixPanel}</SoundBrowser>
+                </View>
+                {isLandscape ? (
+                    <View style={styles.sidebar}>
+                        <ScrollContent style={styles.sidebarContent}>
+                            {mixPanel}
+                        </ScrollContent>
+                    </View>
+                ) : (
+                    <View style={styles.footer}>
+                        {isPanelInline ? controls : mixPanel}
+                    </View>
+                )}
+            </View>
         </Screen>
     );
 };
 
 const styles = StyleSheet.create({
-    columns: { flex: 1, flexDirection: "row", justifyContent: "center" },
-    column: { flex: 1, maxWidth: sizes.contentWidth },
-    centered: { alignSelf: "center", width: "100%" },
-    sidebar: { paddingLeft: 0, paddingBottom: spacing.sm },
+    portrait: {
+        flex: 1,
+        alignSelf: "center",
+        width: "100%",
+        maxWidth: sizes.contentWidth
+    },
+    landscape: { flex: 1, flexDirection: "row" },
+    browser: { flex: 1.3 },
+    sidebar: { flex: 1 },
+    sidebarContent: { paddingLeft: 0, paddingBottom: spacing.sm },
     footer: { paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
     panel: {
-        gap: spacing.sm,
+        gap: spacing.md,
         padding: spacing.lg,
         borderRadius: radii.card,
         backgroundColor: colors.surface
-    }
+    },
+    fullHeightPanel: { flexGrow: 1, justifyContent: "space-between" }
 });
 
 export default SoundsScreen;

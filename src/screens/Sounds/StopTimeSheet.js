@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
-import AppText from "@/components/AppText";
 import Button from "@/components/Button";
 import Sheet from "@/components/Sheet";
 import TimeWheel from "@/components/TimeWheel";
@@ -9,7 +8,6 @@ import { getStopAt } from "@/domain/sleep/mix";
 import { selectNow, selectTimeZone } from "@/state/reducers/clockReducer";
 import { selectSleepSettings } from "@/state/reducers/sleepSettingsReducer";
 import { changeMix } from "@/state/thunks/mixThunks";
-import { colors } from "@/theme/tokens";
 import { formatDuration } from "@/utils/format";
 import { getMinutesUntil } from "@/utils/time";
 
@@ -27,11 +25,9 @@ const StopTimeSheet = ({ onClose }) => {
     };
 
     return (
-        <Sheet title="Stop at" onClose={onClose}>
+        <Sheet title={`Stop in ${formatDuration(remainingMin)}`} onClose={onClose}>
             <TimeWheel timeMinutes={timeMinutes} onChange={setTimeMinutes} />
-            <AppText align="center" color={colors.textSecondary}>
-                Fades out in {formatDuration(remainingMin)}
-            </AppText>
+
             <Button label="Set stop time" onPress={saveStopTime} />
         </Sheet>
     );
