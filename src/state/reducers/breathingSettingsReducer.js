@@ -1,3 +1,14 @@
+import { DEFAULT_BREATHING_SETTINGS } from "@/domain/breathing";
+
+import { createSettingsSlice } from "./createSettingsSlice";
+
+const breathingSettingsSlice = createSettingsSlice(
+    "breathingSettings",
+    DEFAULT_BREATHING_SETTINGS
+);
+
+export const breathingSettingsChanged = breathingSettingsSlice.actions.changed;
+
 export const selectBreathingSettings = (state) => state.breathingSettings;
 
-export default (state = {}) => state;
+export default breathingSettingsSlice.reducer;
