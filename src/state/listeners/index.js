@@ -1,6 +1,7 @@
 import { registerBrightnessListener } from "./brightnessListener";
 import { registerClockListener } from "./clockListener";
 import { registerCommitListeners } from "./commitListeners";
+import { registerFallbackReasonListener } from "./fallbackReasonListener";
 import { registerGoodMorningListener } from "./goodMorningListener";
 import { registerPlaybackListener } from "./playbackListener";
 import { registerRingListener } from "./ringListener";
@@ -16,4 +17,5 @@ export const registerListeners = (startListening, services) => {
     registerSoundFilesListener(startListening, services);
     registerWeatherListener(startListening, services);
     registerGoodMorningListener(startListening);
+    registerFallbackReasonListener(startListening, services);
 };
