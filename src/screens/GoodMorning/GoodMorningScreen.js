@@ -1,0 +1,65 @@
+import { useIsFocused, useRouter } from "expo-router";
+import Play from "lucide-react-native/icons/play";
+import { useEffect, useEffectEvent } from "react";
+import { StyleSheet } from "react-native";
+import { useSelector } from "react-redux";
+
+import Button from "@/components/Button";
+import HeroLayout from "@/components/HeroLayout";
+import SceneryBackground from "@/components/Scenery/SceneryBackground";
+import Screen from "@/components/Screen";
+import { useGoBack } from "@/hooks/useGoBack";
+import { useLayout } from "@/hooks/useLayout";
+import { selectIsGoodMorningExpired } from "@/state/reducers/goodMorningReducer";
+import { PALETTES } from "@/theme/palettes";
+import { colors } from "@/theme/tokens";
+
+import Greeting from "./Greeting";
+import WeatherSummary from "./WeatherSummary";
+
+const GoodMorningScreen = () => {
+    const router = useRouter();
+    const goBack = useGoBack();
+    const isFocused = useIsFocused();
+    const { isLandscape, isCompact } = useLayout();
+    const isExpired = useSelector(selectIsGoodMorningExpired);
+    const closeScreen = useEffectEvent(goBack);
+
+    // After a dismissal on the lock screen, this route can stay open unseen for hours.
+    useEffect(() => {
+        if (isExpired && isFocused) closeScreen();
+    }, [isExpired, isFocused]);
+
+    if (isExpired) return null;
+
+    return (
+        <Screen
+            background={
+                <SceneryBackground
+                    palette={PALETTES.morning}
+                    horizon={isLandscape ? 0.7 : 0.48}
+                    sunX={isLandscape ? 0.27 : 0.5}
+                    sunDiameter={isCompact ? 72 : 96}
+                />
+            }
+        >
+            <HeroLayout hero={<Greeting />}>
+                <WeatherSummary />
+                <Button
+                    variant="secondary"
+                    icon={Play}
+                    label="Morning mindfulness"
+                    onPress={() => router.replace("/meditation/first-light")}
+                    style={styles.mindfulnessButton}
+                />
+                <Button label="Done" onPress={goBack} />
+            </HeroLayout>
+        </Screen>
+    );
+};
+
+const styles = StyleSheet.create({
+    mindfulnessButton: { backgroundColor: colors.surface }
+});
+
+export default GoodMorningScreen;
