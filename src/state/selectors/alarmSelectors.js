@@ -1,5 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 
+import { getLocalDate } from "@/domain/calendar";
 import { findAlarm } from "@/domain/edits/alarmEdits";
 import { findAdjustPlan } from "@/domain/planShift";
 
@@ -11,6 +12,9 @@ export const selectClock = createSelector(
     [selectNow, selectTimeZone],
     (now, timeZone) => ({ now, timeZone })
 );
+
+export const selectToday = (state) =>
+    getLocalDate(selectNow(state), selectTimeZone(state));
 
 export const selectAlarm = (state, alarmId) => findAlarm(selectSchedule(state), alarmId);
 
