@@ -4,6 +4,7 @@ import { saveAlarm, setAlarmEnabled } from "@/state/thunks/alarmThunks";
 
 import { launchWithAlarm } from "../support/alarmDevice";
 import { createAlarmFixture, createRepeatFixture, parseTime } from "../support/fixtures";
+import { createPlanFixture } from "../support/planFixture";
 
 const ONCE_ON_MONDAY = createRepeatFixture({ type: "once", anchorDate: "2027-01-11" });
 
@@ -94,6 +95,17 @@ test("an alarm dismissed at 07:01 and edited to 07:30 rings again today", async 
     await saveChanges({ timeMinutes: 450 });
 
     expect(getAlarm().nextFireAt).toBe(parseTime("2027-01-11T07:30"));
+});
+
+test("removing a plan after its 06:00 ring was dismissed stays silent at 07:00", async () => {
+    const { answerRing, getAlarm, saveChanges } =
+        await launchWithAlarm("2027-01-11T22:00");
+    await saveChanges({}, createPlanFixture());
+    await answerRing("dismiss", "2027-01-12T06:00");
+
+    await saveChanges({}, null);
+
+    expect(getAlarm().nextFireAt).toBe(parseTime("2027-01-13T07:00"));
 });
 
 test("a new snoozeMin applies from the next snooze", async () => {

@@ -16,17 +16,17 @@ import { selectAdjustPlan, selectAlarm } from "../selectors/alarmSelectors";
 import { syncNotifications } from "./commitChanges";
 import { requestAlarmPermissions } from "./permissionThunks";
 
+const DENIED_TOAST = { message: "This alarm is off. Tap Allow, then switch it on." };
+const EXPIRED_TOAST = { message: "Its dates have passed. Choose new ones." };
+
 /** Tells the user when the alarm rings, or disables it if the OS refuses to schedule it. */
 const confirmSwitchOn = (alarmId) => async (dispatch, getState) => {
-    const { isDenied } = await dispatch(syncNotifications());
-    if (isDenied) {
-        dispatch(alarmSwitched({ alarmId, enabled: false }));
-        return;
-    }
-
     const state = getState();
     const nextFireAt = selectAlarm(state, alarmId)?.nextFireAt;
-    if (!nextFireAt) return;
+    if (!nextFireAt) {
+        dispatch(toastShown(EXPIRED_TOAST));
+        return;
+    }
 
     const timeUntil = describeTimeUntil(
         nextFireAt,
@@ -34,6 +34,12 @@ const confirmSwitchOn = (alarmId) => async (dispatch, getState) => {
         selectTimeFormat(state)
     );
     dispatch(toastShown({ message: `Rings ${timeUntil}` }));
+
+    const { isDenied } = await dispatch(syncNotifications());
+    if (isDenied) {
+        dispatch(alarmSwitched({ alarmId, enabled: false }));
+        dispatch(toastShown(DENIED_TOAST));
+    }
 };
 
 /**
@@ -47,20 +53,19 @@ export const saveAlarm =
 
         dispatch(alarmSaved({ alarm: { ...alarm, enabled }, adjustPlan }));
         if (enabled) await dispatch(confirmSwitchOn(alarm.id));
+        else dispatch(toastShown(DENIED_TOAST));
     };
 
 export const setAlarmEnabled =
     ({ alarmId, enabled }) =>
-    async (dispatch, getState) => {
-        if (enabled && !(await dispatch(requestAlarmPermissions()))) return;
+    async (dispatch) => {
+        if (enabled && !(await dispatch(requestAlarmPermissions()))) {
+            dispatch(toastShown(DENIED_TOAST));
+            return;
+        }
 
         dispatch(alarmSwitched({ alarmId, enabled }));
-        if (!enabled) return;
-
-        const hasExpired = selectAlarm(getState(), alarmId)?.enabled === false;
-        if (hasExpired)
-            dispatch(toastShown({ message: "Its dates have passed. Choose new ones." }));
-        else await dispatch(confirmSwitchOn(alarmId));
+        if (enabled) await dispatch(confirmSwitchOn(alarmId));
     };
 
 export const skipNextRing = (alarmId) => (dispatch, getState) => {
