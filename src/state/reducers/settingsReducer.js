@@ -1,5 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 
+import { CLOCK_COLORS } from "@/theme/clockColors";
+
 import { selectTimeZone } from "./clockReducer";
 import { createSettingsSlice } from "./createSettingsSlice";
 
@@ -8,7 +10,7 @@ const settingsSlice = createSettingsSlice("settings", {
     keepAwake: true,
     use24h: null,
     units: null,
-    clockColor: "#ff6b3d",
+    clockColor: CLOCK_COLORS.Orange,
     sleepMusicId: "night-piano",
     lastLat: null,
     lastLon: null,
