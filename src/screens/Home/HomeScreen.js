@@ -1,62 +1,65 @@
-import { useRouter } from "expo-router";
-import Settings from "lucide-react-native/icons/settings";
+import { useIsFocused } from "expo-router";
+import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSelector } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 
-import AppText from "@/components/AppText";
-import HeroLayout from "@/components/HeroLayout";
-import IconButton from "@/components/IconButton";
-import PermissionBanner from "@/components/PermissionBanner";
-import SceneryBackground from "@/components/Scenery/SceneryBackground";
-import Screen from "@/components/Screen";
-import TimeText, { getFittingFontSize } from "@/components/TimeText";
-import { useLayout } from "@/hooks/useLayout";
-import { selectNow } from "@/state/reducers/clockReducer";
-import { selectTimeFormat } from "@/state/reducers/settingsReducer";
-import { PALETTES } from "@/theme/palettes";
-import { spacing } from "@/theme/tokens";
-import { formatLongDate, formatTimeParts } from "@/utils/format";
+import { isRinging } from "@/domain/ring/ringActions";
+import { useBrightness } from "@/hooks/useBrightness";
+import { useIdleTimeout } from "@/hooks/useIdleTimeout";
+import { useKeepAwake } from "@/hooks/useKeepAwake";
+import { selectIsAppActive } from "@/state/reducers/deviceReducer";
+import { nightClockDimmed, selectNightClock } from "@/state/reducers/nightClockReducer";
+import { selectActiveRings } from "@/state/selectors/ringSelectors";
+import { colors, durations } from "@/theme/tokens";
+import { SECOND_MS } from "@/utils/time";
 
-import FeatureGrid from "./FeatureGrid";
-import RingNotices from "./RingNotices";
+import AwakeHome from "./AwakeHome";
+import DimmedHome from "./DimmedHome";
+import { useScreenLock } from "./useScreenLock";
+
+const DIM_TIMEOUT_MS = 30 * SECOND_MS;
+const DIMMED_BRIGHTNESS = 0.01;
 
 const HomeScreen = () => {
-    const router = useRouter();
-    const { width, height } = useLayout();
-    const now = useSelector(selectNow);
-    const timeFormat = useSelector(selectTimeFormat);
-    const timeParts = formatTimeParts(now, timeFormat);
+    const dispatch = useDispatch();
+    // Home stays mounted below other routes, so each effect on the device requires focus.
+    const isFocused = useIsFocused();
+    const isAppActive = useSelector(selectIsAppActive);
+    const activeRings = useSelector(selectActiveRings);
+    const { isDimmed } = useSelector(selectNightClock);
+    const { isKeptAwake, hasLockWarning } = useScreenLock();
+    const isVisible = isFocused && isAppActive && activeRings.length === 0;
 
-    const clock = (
-        <View style={[styles.centered, { marginTop: height * 0.14 }]}>
-            <AppText>{formatLongDate(now, timeFormat)}</AppText>
-            <TimeText
-                parts={timeParts}
-                fontSize={getFittingFontSize(timeParts, Math.min(width, height) * 0.76)}
-            />
-        </View>
-    );
+    const { isIdle, resetIdle } = useIdleTimeout({
+        timeoutMs: DIM_TIMEOUT_MS,
+        isEnabled: isVisible && isKeptAwake && !isDimmed
+    });
+    const { isIdle: isFadeFinished } = useIdleTimeout({
+        timeoutMs: durations.dimming,
+        isEnabled: isDimmed
+    });
+
+    useEffect(() => {
+        if (isIdle) dispatch(nightClockDimmed());
+    }, [dispatch, isIdle]);
+
+    // The request outlasts a ramp, so that Pause returns to the dimmed level without a flash.
+    const needsLowBrightness = isFocused && isDimmed && !activeRings.some(isRinging);
+    useBrightness("nightClock", needsLowBrightness ? DIMMED_BRIGHTNESS : null);
+    useKeepAwake(isFocused && isKeptAwake);
 
     return (
-        <Screen
-            background={
-                <SceneryBackground palette={PALETTES.night} moon={{ x: 0.8, y: 0.47 }} />
-            }
-        >
-            <HeroLayout hero={clock}>
-                <PermissionBanner />
-                <RingNotices />
-                <IconButton
-                    label="Settings"
-                    icon={Settings}
-                    onPress={() => router.navigate("/settings")}
-                />
-                <FeatureGrid />
-            </HeroLayout>
-        </Screen>
+        <View onTouchStart={resetIdle} style={styles.layer}>
+            {!isFadeFinished && (
+                <View aria-hidden={isDimmed} style={styles.layer}>
+                    <AwakeHome hasLockWarning={hasLockWarning} />
+                </View>
+            )}
+            {isDimmed && <DimmedHome isFocused={isFocused} />}
+        </View>
     );
 };
 
-const styles = StyleSheet.create({ centered: { alignItems: "center", gap: spacing.xs } });
+const styles = StyleSheet.create({ layer: { flex: 1, backgroundColor: colors.black } });
 
 export default HomeScreen;

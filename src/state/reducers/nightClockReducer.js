@@ -1,12 +1,26 @@
 import { createSlice } from "@reduxjs/toolkit";
 
+import { ringAnswered } from "./scheduleReducer";
+
+const INITIAL_STATE = { isDimmed: false, isAfterSleepAid: false };
+
 const nightClockSlice = createSlice({
     name: "nightClock",
-    initialState: { isDimmed: false, isAfterSleepAid: false },
+    initialState: INITIAL_STATE,
     reducers: {
-        nightClockDimmed: () => ({ isDimmed: true, isAfterSleepAid: false }),
         sleepAidFinished: () => ({ isDimmed: true, isAfterSleepAid: true }),
-        nightClockWoken: () => ({ isDimmed: false, isAfterSleepAid: false })
+        nightClockDimmed: (state) => {
+            state.isDimmed = true;
+        },
+        // isAfterSleepAid stays set, so that a tap in the night does not let an iPhone lock.
+        nightClockWoken: (state) => {
+            state.isDimmed = false;
+        }
+    },
+    extraReducers: (builder) => {
+        builder.addCase(ringAnswered, (state, { payload: { actionId } }) =>
+            actionId === "dismiss" ? INITIAL_STATE : state
+        );
     }
 });
 
