@@ -1,6 +1,6 @@
 import { findAdjustPlan } from "../planShift";
 import { createNextRingEvent } from "../ring/pendingRingEvent";
-import { getRingAt, getRings, isFinished } from "../ring/ringEvent";
+import { getDismissedIds, getRingAt, getRings } from "../ring/ringEvent";
 
 /**
  * Returns the nearest `groupCount` ring instants as `{ ringAt, rings }`, ascending.
@@ -10,7 +10,7 @@ export const getRingGroups = (
     { alarms, adjustPlans, ringEvents, timeZone },
     groupCount
 ) => {
-    const finishedIds = new Set(ringEvents.filter(isFinished).map(({ id }) => id));
+    const finishedIds = getDismissedIds(ringEvents);
     const ringsByInstant = new Map();
     const groups = [];
 
@@ -21,7 +21,6 @@ export const getRingGroups = (
     };
 
     const addFollowingRing = ({ alarm, ringEvent }) => {
-        finishedIds.add(ringEvent.id);
         const adjustPlan = findAdjustPlan(adjustPlans, alarm);
         const followingEvent = createNextRingEvent({
             alarm,

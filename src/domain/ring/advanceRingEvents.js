@@ -6,7 +6,7 @@ import { getLocalDate } from "../calendar";
 import { getFireAt } from "../occurrences";
 import { findAdjustPlan } from "../planShift";
 import { advancePendingEvent, cancelRingEvent } from "./pendingRingEvent";
-import { getRingAt, isFinished } from "./ringEvent";
+import { getDismissedIds, getRingAt, isFinished } from "./ringEvent";
 
 const MAX_FINISHED_EVENT_COUNT = 200;
 const CLOCK_CORRECTION_TOLERANCE_MS = MINUTE_MS;
@@ -38,10 +38,16 @@ const expireAlarmFields = ({ alarm, adjustPlan, now, timeZone }, pendingEvent) =
     });
 };
 
-const keepNewestEvents = (finishedEvents) =>
-    [...finishedEvents]
+/** Keeps the newest finished RingEvents, and only the latest RingEvent of each id. */
+const mergeRingEvents = (finishedEvents, pendingEvents) => {
+    const newestEvents = [...finishedEvents]
         .sort((first, second) => first.finishedAt - second.finishedAt)
         .slice(-MAX_FINISHED_EVENT_COUNT);
+    const eventsById = new Map(
+        [...newestEvents, ...pendingEvents].map((event) => [event.id, event])
+    );
+    return [...eventsById.values()];
+};
 
 /**
  * Makes every timed transition up to `now` and returns `{ alarms, adjustPlans, ringEvents }`.
@@ -51,7 +57,7 @@ export const advanceRingEvents = ({ alarms, adjustPlans, ringEvents, now, timeZo
     const history = ringEvents.filter(
         (event) => isFinished(event) && !isRewound(event, now)
     );
-    const finishedIds = new Set(history.map(({ id }) => id));
+    const finishedIds = getDismissedIds(history);
     const storedEvents = new Map(
         ringEvents
             .filter((event) => !isFinished(event))
@@ -88,9 +94,6 @@ export const advanceRingEvents = ({ alarms, adjustPlans, ringEvents, now, timeZo
             adjustPlans,
             adjustPlans.filter(({ id }) => usedPlanIds.has(id))
         ),
-        ringEvents: reuseIfEqual(ringEvents, [
-            ...keepNewestEvents(history),
-            ...pendingEvents
-        ])
+        ringEvents: reuseIfEqual(ringEvents, mergeRingEvents(history, pendingEvents))
     };
 };

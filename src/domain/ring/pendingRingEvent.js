@@ -58,7 +58,7 @@ const matchesAlarm = (ringEvent, alarm) => {
 /** Applies a change of zone or plan, unless that would move the ring back into the past. */
 const moveRingEvent = (ringEvent, { alarm, adjustPlan, now, timeZone }) => {
     const fireAt = getFireAt({ alarm, adjustPlan, date: ringEvent.date, timeZone });
-    if (fireAt === ringEvent.scheduledAt) return { ...ringEvent, timeZone };
+    if (fireAt === ringEvent.scheduledAt) return ringEvent;
     if (fireAt < ringEvent.scheduledAt && fireAt <= now) return ringEvent;
     return createRingEvent({ alarm, date: ringEvent.date, fireAt, timeZone });
 };
@@ -74,7 +74,7 @@ const chooseRingEvent = (storedEvent, context) => {
     const currentEvent = isInProgress ? storedEvent : moveRingEvent(storedEvent, context);
     return nextEvent && nextEvent.scheduledAt < currentEvent.scheduledAt
         ? nextEvent
-        : { ...currentEvent, label: context.alarm.label };
+        : { ...currentEvent, label: context.alarm.label, timeZone: context.timeZone };
 };
 
 /** Returns the ring that the OS held after `missedEvent`, which was planned in that event's zone. */

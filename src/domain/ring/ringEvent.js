@@ -26,6 +26,10 @@ export const createRingEvent = ({ alarm, date, fireAt, timeZone }) => ({
 
 export const isFinished = ({ state }) => state === "dismissed" || state === "missed";
 
+/** A dismissed occurrence never rings again. A missed one does, if a zone change puts its time ahead. */
+export const getDismissedIds = (ringEvents) =>
+    new Set(ringEvents.filter(({ state }) => state === "dismissed").map(({ id }) => id));
+
 export const isActive = ({ state }) => state === "ramping" || state === "ringing";
 
 export const isPaused = ({ state, snoozeCount }) =>
