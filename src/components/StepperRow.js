@@ -38,7 +38,7 @@ const StepperRow = ({ value, range, onChange, ...rowProps }) => (
 
 const styles = StyleSheet.create({
     stepper: { flexDirection: "row", alignItems: "center", paddingVertical: spacing.sm },
-    value: { minWidth: 42 }
+    value: { minWidth: 42, paddingHorizontal: spacing.sm }
 });
 
 export default StepperRow;
