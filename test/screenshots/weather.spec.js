@@ -83,3 +83,14 @@ test("good morning", async ({ page }) => {
     await page.getByText("Good morning").waitFor();
     await captureScreen(page, "good-morning");
 });
+
+test("good evening without a location", async ({ page }) => {
+    await openApp(page, {
+        time: "2027-01-11T19:30",
+        collections: { alarms: [createAlarmFixture({ timeMinutes: 1200 })] }
+    });
+    await jumpTo(page, "2027-01-11T20:01");
+    await dragDismissSlider(page);
+    await page.getByText("Good evening").waitFor();
+    await captureScreen(page, "good-evening");
+});

@@ -26,7 +26,7 @@ const AttributionLink = ({ isShort = false }) => {
         <Touchable role="link" onPress={openProviderSite} style={styles.link}>
             <AppText
                 variant="caption"
-                color={colors.textSecondary}
+                color={isShort ? colors.text : colors.textSecondary}
                 style={[styles.text, isShort && styles.shortText]}
             >
                 {isShort ? "Open-Meteo" : "Weather data by Open-Meteo.com"}

@@ -3,15 +3,13 @@ import { useSelector } from "react-redux";
 
 import AppText from "@/components/AppText";
 import TimeText, { getFittingFontSize } from "@/components/TimeText";
-import { getLocalHour } from "@/domain/calendar";
-import { getGreeting } from "@/domain/greeting";
 import { useLayout } from "@/hooks/useLayout";
 import { selectNow } from "@/state/reducers/clockReducer";
 import { selectTimeFormat } from "@/state/reducers/settingsReducer";
 import { colors } from "@/theme/tokens";
 import { formatTimeParts } from "@/utils/format";
 
-const Greeting = () => {
+const Greeting = ({ dayPeriod }) => {
     const { width, height } = useLayout();
     const now = useSelector(selectNow);
     const timeFormat = useSelector(selectTimeFormat);
@@ -25,7 +23,7 @@ const Greeting = () => {
                 align="center"
                 color={colors.white}
             >
-                {getGreeting(getLocalHour(now, timeFormat.timeZone))}
+                Good {dayPeriod}
             </AppText>
             <TimeText
                 parts={timeParts}

@@ -44,7 +44,7 @@ const ChartPlot = ({ forecast, ticks, width }) => {
         return (
             <G key={hour}>
                 {point && (
-                    <ChartLabel x={point.x} y={point.y - 12} fill={colors.text}>
+                    <ChartLabel x={point.x} y={point.y - 14} fill={colors.text}>
                         {temperatureLabel}
                     </ChartLabel>
                 )}

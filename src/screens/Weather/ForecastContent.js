@@ -3,12 +3,11 @@ import { RefreshControl, StyleSheet, View } from "react-native";
 import { useDispatch } from "react-redux";
 
 import ScrollContent from "@/components/ScrollContent";
-import SectionTitle from "@/components/SectionTitle";
 import { useLayout } from "@/hooks/useLayout";
 import { refreshWeather } from "@/state/thunks/weatherThunks";
 import { colors, spacing } from "@/theme/tokens";
 
-import ClothingGrid from "./ClothingGrid";
+import ClothingCard from "./ClothingCard";
 import CurrentWeather from "./CurrentWeather";
 import DayStatistics from "./DayStatistics";
 import ForecastFooter from "./ForecastFooter";
@@ -45,11 +44,13 @@ const ForecastContent = ({ forecast }) => {
                 </View>
             )}
             <View style={styles.scrollColumn}>
-                <ScrollContent refreshControl={refreshControl}>
+                <ScrollContent
+                    refreshControl={refreshControl}
+                    style={isLandscape && styles.landscapeContent}
+                >
                     {!isLandscape && <CurrentWeather forecast={forecast} />}
                     <RefreshFailureBanner forecast={forecast} onRetry={handleRefresh} />
-                    <SectionTitle>What to wear</SectionTitle>
-                    <ClothingGrid forecast={forecast} />
+                    <ClothingCard forecast={forecast} />
                     <HourlyChart forecast={forecast} />
                     <DayStatistics summary={forecast.wholeDay} />
                     <ForecastFooter forecast={forecast} />
@@ -63,11 +64,12 @@ const styles = StyleSheet.create({
     columns: { flex: 1, flexDirection: "row" },
     heroColumn: {
         flex: 2,
-        justifyContent: "center",
-        paddingLeft: spacing.screen,
-        paddingBottom: "10%"
+
+        paddingLeft: spacing.screen
     },
-    scrollColumn: { flex: 3 }
+    scrollColumn: { flex: 3 },
+    // Keeps the footer on the dark ridge.
+    landscapeContent: { justifyContent: "flex-end" }
 });
 
 export default ForecastContent;

@@ -11,7 +11,7 @@ import { formatTimeOfDay } from "@/utils/format";
 import ChartPlot from "./ChartPlot";
 import { CHART_HEIGHT } from "./chartGeometry";
 
-const TICK_HOURS = [2, 6, 10, 14, 18, 22];
+const TICK_HOURS = [2, 7, 12, 17, 22];
 
 const HourlyChart = ({ forecast }) => {
     const units = useSelector(selectUnits);

@@ -15,7 +15,7 @@ const LocationPrimer = ({ onLocate, onSearch }) => (
             <EmptyState
                 icon={CloudSun}
                 title="Dress for the day"
-                message="See today’s weather and what to wear as soon as you wake."
+                message="Wake up knowing what to wear."
             />
         }
     >

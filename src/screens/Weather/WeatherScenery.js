@@ -10,9 +10,9 @@ import { getHeroHeight } from "./CurrentWeather";
 import PrecipitationLayer from "./PrecipitationLayer";
 
 const HEADER_HEIGHT = 72;
-// In portrait the nearest ridge continues this far below the hero, behind the first cards.
-const RIDGE_OVERLAP = 60;
-const RIDGE_HEIGHT = 120;
+// In portrait the ridges continue this far below the hero, behind the first card.
+const RIDGE_OVERLAP = 115;
+const RIDGE_HEIGHT = 175;
 
 /** Scenery for `condition`, or neutral scenery without one. */
 const WeatherScenery = ({ condition }) => {
@@ -31,8 +31,8 @@ const WeatherScenery = ({ condition }) => {
             <SceneryBackground
                 palette={CONDITIONS[condition].palette}
                 horizon={skyHeight / sceneryHeight}
-                sunX={isLandscape ? 0.12 : 0.84}
-                sunDiameter={52}
+                sunX={isLandscape ? 0.12 : 0.88}
+                sunDiameter={46}
             />
             <PrecipitationLayer condition={condition} height={skyHeight} />
         </View>

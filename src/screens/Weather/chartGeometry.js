@@ -6,8 +6,8 @@ export const BASELINE_Y = 116;
 
 const HORIZONTAL_PADDING = 12;
 const LAST_HOUR = 23;
-const CURVE_TOP_Y = 34;
-const CURVE_BOTTOM_Y = 76;
+const CURVE_TOP_Y = 38;
+const CURVE_BOTTOM_Y = 78;
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 32;
 // Minimum scales keep a steady temperature flat and a drizzle low.
