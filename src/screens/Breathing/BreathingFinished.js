@@ -1,30 +1,41 @@
-import MoonStar from "lucide-react-native/icons/moon-star";
+import { StyleSheet, View } from "react-native";
 
+import AppText from "@/components/AppText";
 import Button from "@/components/Button";
-import EmptyState from "@/components/EmptyState";
 import HeroLayout from "@/components/HeroLayout";
-import SceneryBackground from "@/components/Scenery/SceneryBackground";
 import Screen from "@/components/Screen";
 import ScreenHeader from "@/components/ScreenHeader";
 import { getBreathCount } from "@/domain/breathing";
 import { useGoBack } from "@/hooks/useGoBack";
-import { PALETTES } from "@/theme/palettes";
+import { colors, spacing } from "@/theme/tokens";
+
+import DarkScenery from "./DarkScenery";
 
 const BreathingFinished = ({ settings, onRestart }) => {
     const goBack = useGoBack();
 
-    return (
-        <Screen background={<SceneryBackground palette={PALETTES.night} horizon={0.7} />}>
-            <ScreenHeader title="Breathing" />
-            <HeroLayout
-                hero={
-                    <EmptyState
-                        icon={MoonStar}
-                        title="Rest here a while"
-                        message={`${getBreathCount(settings)} breaths, slowing from ${settings.startPace} to ${settings.targetPace} a minute. Now let your breath find its own way.`}
-                    />
-                }
+    const summary = (
+        <View style={styles.summary}>
+            <AppText
+                role="heading"
+                variant="headline"
+                align="center"
+                color={colors.accent}
             >
+                Rest here a while
+            </AppText>
+            <AppText align="center">Let your breath find its own pace.</AppText>
+            <AppText variant="caption" align="center" color={colors.textSecondary}>
+                {getBreathCount(settings)} breaths, from {settings.startPace} down to{" "}
+                {settings.targetPace} a minute
+            </AppText>
+        </View>
+    );
+
+    return (
+        <Screen background={<DarkScenery moon={{ x: 0.72, y: 0.23 }} />}>
+            <ScreenHeader title="Breathing" />
+            <HeroLayout hero={summary}>
                 <Button variant="secondary" label="Done" onPress={goBack} />
                 <Button
                     isSmall
@@ -36,5 +47,9 @@ const BreathingFinished = ({ settings, onRestart }) => {
         </Screen>
     );
 };
+
+const styles = StyleSheet.create({
+    summary: { flexGrow: 1, justifyContent: "center", gap: spacing.md }
+});
 
 export default BreathingFinished;

@@ -3,7 +3,6 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
 import Button from "@/components/Button";
-import SceneryBackground from "@/components/Scenery/SceneryBackground";
 import Screen from "@/components/Screen";
 import ScreenHeader from "@/components/ScreenHeader";
 import { useKeepAwake } from "@/hooks/useKeepAwake";
@@ -13,16 +12,11 @@ import { sizes, spacing } from "@/theme/tokens";
 
 import BreathingCircle from "./BreathingCircle";
 import BreathingStats from "./BreathingStats";
+import DarkScenery from "./DarkScenery";
 import { useBreathStage } from "./useBreathStage";
 import { useHapticCue } from "./useHapticCue";
 
 const MAX_CIRCLE_SIZE = 560;
-// Darker than PALETTES.night, so that the circle is the only light.
-const DARK_PALETTE = {
-    sky: ["#05070d", "#090d19", "#151b30"],
-    ridges: ["#11172a", "#06080e"],
-    starOpacity: 0.5
-};
 
 /** `exercise` is `{ settings, startedAt }`. */
 const BreathingRunning = ({ exercise, onStop, onFinish }) => {
@@ -48,7 +42,7 @@ const BreathingRunning = ({ exercise, onStop, onFinish }) => {
     }, [isRingActive, onFinish, onStop, stageName]);
 
     return (
-        <Screen background={<SceneryBackground palette={DARK_PALETTE} horizon={0.7} />}>
+        <Screen background={<DarkScenery />}>
             <ScreenHeader title="Breathing" />
             <View style={[styles.layout, isLandscape && styles.landscapeLayout]}>
                 <View style={styles.circleArea}>

@@ -38,7 +38,7 @@ const BreathingSetup = ({ settings, onStart }) => {
             background={
                 <SceneryBackground
                     palette={PALETTES.night}
-                    horizon={isLandscape ? 0.7 : 0.42}
+                    horizon={isLandscape ? 0.7 : 0.39}
                 />
             }
             overlay={isMeasuring && paceMeasurement}
@@ -48,7 +48,9 @@ const BreathingSetup = ({ settings, onStart }) => {
                 hero={
                     <>
                         <PaceChart settings={settings} />
-                        {isLandscape && startButton}
+                        {isLandscape && (
+                            <View style={styles.landscapeAction}>{startButton}</View>
+                        )}
                     </>
                 }
             >
@@ -65,7 +67,12 @@ const BreathingSetup = ({ settings, onStart }) => {
 
 const styles = StyleSheet.create({
     startButton: { width: "100%", maxWidth: sizes.panelWidth },
-    footer: { alignItems: "center", padding: spacing.screen, paddingTop: 0 }
+    landscapeAction: {
+        alignSelf: "stretch",
+        alignItems: "center",
+        marginTop: spacing.xl
+    },
+    footer: { alignItems: "center", padding: spacing.screen, paddingTop: spacing.sm }
 });
 
 export default BreathingSetup;

@@ -12,7 +12,7 @@ import { PALETTES } from "@/theme/palettes";
 import TapDial from "./TapDial";
 
 const INSTRUCTION =
-    "Breathe as you usually do. Tap the circle each time you begin to breathe in.";
+    "Breathe as you usually do, and tap the circle as each breath begins.";
 
 const describeResult = (result) => {
     if (!result) return "That didn’t look like breathing. Tap just once for each breath.";
