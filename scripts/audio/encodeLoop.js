@@ -1,6 +1,11 @@
-const { CHANNEL_COUNT, RAW_FORMAT, SAMPLE_RATE, runFfmpeg } = require("./pcm");
+const { CHANNEL_COUNT, RAW_INPUT, SAMPLE_RATE, runFfmpeg } = require("./pcm");
 
 const AAC_FRAME_LENGTH = 1024;
+// On tonal sounds, the default coder and tools add isolated clicks and 15 dB more error.
+const ENCODER_OPTIONS = [
+    ...["-c:a", "aac", "-b:a", "112k", "-aac_coder", "fast"],
+    ...["-aac_pns", "0", "-aac_tns", "0", "-aac_is", "0"]
+];
 
 const splitAdtsFrames = (stream) => {
     const frames = [];
@@ -15,27 +20,25 @@ const splitAdtsFrames = (stream) => {
  * Encodes three periods and keeps the middle one, with its last frame as the priming
  * frame. The MDCT overlap then spans the seam, where plain AAC encoding leaves a click.
  */
-const encodeLoop = ({ signal, filter, outputPath }) => {
-    const sampleCount = signal.length / CHANNEL_COUNT;
+const encodeLoop = ({ loop, outputPath }) => {
+    const sampleCount = loop.length / CHANNEL_COUNT;
     const frameCount = sampleCount / AAC_FRAME_LENGTH;
     const stream = runFfmpeg(
         [
-            ...RAW_FORMAT,
-            "-i",
-            "-",
-            "-af",
-            `aloop=loop=2:size=${sampleCount},${filter}`,
-            ..."-c:a aac -aac_pns 0 -b:a 96k -f adts -".split(" ")
+            ...RAW_INPUT,
+            ...["-af", `aloop=loop=2:size=${sampleCount}`],
+            ...ENCODER_OPTIONS,
+            ...["-bitexact", "-f", "adts", "-"]
         ],
-        signal
+        loop
     );
     const frames = splitAdtsFrames(stream).slice(frameCount + 1, 2 * frameCount + 1);
 
     runFfmpeg(
         [
-            ...`-itsoffset ${-AAC_FRAME_LENGTH / SAMPLE_RATE} -f aac -i - -c copy -movie_timescale ${SAMPLE_RATE} -movflags +faststart`.split(
-                " "
-            ),
+            ...["-itsoffset", `${-AAC_FRAME_LENGTH / SAMPLE_RATE}`],
+            ...["-f", "aac", "-i", "-", "-c", "copy", "-bitexact"],
+            ...["-movie_timescale", `${SAMPLE_RATE}`, "-movflags", "+faststart"],
             outputPath
         ],
         Buffer.concat([frames.at(-1), ...frames])

@@ -1,44 +1,46 @@
-const path = require("node:path");
+// Usage: npm run generate:sounds [-- ID...], where an ID is a catalogue id or "chimes".
+// Needs ffmpeg, and for music FluidSynth with the MuseScore General soundfont.
+const { crc32 } = require("node:zlib");
 
-const { AAC_FRAME_LENGTH, encodeLoop } = require("./encodeLoop");
-const { CHANNEL_COUNT, decodeFile } = require("./pcm");
+const catalogue = require("../../assets/audio/catalogue.json");
+const { getTargetLoudness } = require("../../src/domain/sounds/loudness.js");
+const { createRandom } = require("../../src/utils/createRandom.js");
+const { getLoopPath } = require("./audioPaths");
+const { roundLoopDuration } = require("./dsp/loop");
+const { normalizeLoop } = require("./dsp/mixing");
+const { encodeLoop } = require("./encodeLoop");
+const { generateChimes } = require("./generateChimes");
+const { LOOP_DEFINITIONS } = require("./loopDefinitions");
 
-const OUTPUT_DIRECTORY = path.join(__dirname, "../../assets/audio/sounds");
-const LOOP_SAMPLE_COUNT = 2400 * AAC_FRAME_LENGTH;
+const generateLoop = (sound) => {
+    const { createLoop, durationSeconds } = LOOP_DEFINITIONS[sound.id];
+    const loop = createLoop({
+        durationSeconds: roundLoopDuration(durationSeconds),
+        random: createRandom(crc32(sound.id))
+    });
 
-const SOUNDS = [
-    { id: "morning-birds", recordings: ["birds"], layerCount: 7, gainDb: 20 },
-    {
-        id: "stream",
-        recordings: ["stream-1", "stream-2", "stream-3", "stream-4"],
-        layerCount: 31,
-        gainDb: 7
-    }
-];
-
-/** Overlaps windowed recordings at uneven offsets, wrapping around the loop's end. */
-const layerRecordings = ({ recordings, layerCount }) => {
-    const clips = recordings.map((name) =>
-        decodeFile(path.join(__dirname, "recordings", `${name}.ogg`))
-    );
-    const signal = new Float32Array(LOOP_SAMPLE_COUNT * CHANNEL_COUNT);
-
-    for (let layerIndex = 0; layerIndex < layerCount; layerIndex++) {
-        const clip = clips[layerIndex % clips.length];
-        const position = (layerIndex + 0.4 * Math.sin(layerIndex) ** 2) / layerCount;
-        const offset = Math.floor(position * LOOP_SAMPLE_COUNT) * CHANNEL_COUNT;
-        clip.forEach((sample, index) => {
-            signal[(offset + index) % signal.length] +=
-                sample * Math.sin((Math.PI * index) / clip.length);
-        });
-    }
-    return signal;
+    encodeLoop({
+        loop: normalizeLoop(loop, getTargetLoudness(sound)),
+        outputPath: getLoopPath(sound.id)
+    });
 };
 
-for (const sound of SOUNDS) {
-    encodeLoop({
-        signal: layerRecordings(sound),
-        filter: `highpass=120,volume=${sound.gainDb}dB,alimiter=limit=0.7:level=false`,
-        outputPath: path.join(OUTPUT_DIRECTORY, `${sound.id}.m4a`)
-    });
+const generators = new Map([
+    ...catalogue.map((sound) => [sound.id, () => generateLoop(sound)]),
+    ["chimes", generateChimes]
+]);
+const validIds = [...generators.keys()];
+const requestedIds = process.argv.length > 2 ? process.argv.slice(2) : validIds;
+const invalidIds = requestedIds.filter((id) => !generators.has(id));
+
+if (invalidIds.length > 0) {
+    console.error(
+        `ID must be one of ${validIds.join(", ")}; received ${invalidIds.join(", ")}`
+    );
+    process.exit(1);
+}
+
+for (const id of requestedIds) {
+    generators.get(id)();
+    console.log(`Generated ${id}`);
 }
