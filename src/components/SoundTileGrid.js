@@ -46,14 +46,16 @@ const SoundTileGrid = ({ sounds, selectedIds, role, onPress }) => {
                         </>
                     )}
                     <Icon glyph={getSoundIcon(id)} size={32} color={contentColor} />
-                    <AppText
-                        variant="caption"
-                        align="center"
-                        color={contentColor}
-                        numberOfLines={2}
-                    >
-                        {name}
-                    </AppText>
+                    <View style={styles.name}>
+                        <AppText
+                            variant="caption"
+                            align="center"
+                            color={contentColor}
+                            numberOfLines={2}
+                        >
+                            {name}
+                        </AppText>
+                    </View>
                 </Touchable>
             </View>
         );
@@ -76,14 +78,16 @@ const styles = StyleSheet.create({
     tile: {
         flexGrow: 1,
         alignItems: "center",
-        justifyContent: "center",
         gap: spacing.xs,
         minHeight: 88,
-        paddingVertical: spacing.md,
+        paddingTop: spacing.lg,
+        paddingBottom: spacing.md,
+        paddingHorizontal: spacing.xs,
         overflow: "hidden",
         borderRadius: radii.card,
         backgroundColor: colors.surface
     },
+    name: { flexGrow: 1, justifyContent: "center" },
     outline: { borderWidth: 1.5, borderColor: colors.accent, borderRadius: radii.card }
 });
 

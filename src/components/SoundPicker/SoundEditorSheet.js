@@ -1,17 +1,19 @@
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { shallowEqual, useDispatch, useSelector } from "react-redux";
 
 import { validateInput } from "@/domain/schemas/fields";
-import { soundSchema } from "@/domain/schemas/soundSchema";
+import { soundSchema, stationTestSchema } from "@/domain/schemas/soundSchema";
 import { soundSaved } from "@/state/reducers/soundsReducer";
 import { selectSound } from "@/state/selectors/soundSelectors";
+import { spacing } from "@/theme/tokens";
 
 import Button from "../Button";
 import DiscardSheet from "../DiscardSheet";
 import Sheet from "../Sheet";
 import TextField from "../TextField";
 import DeleteSoundButton from "./DeleteSoundButton";
-import StationTest from "./StationTest";
+import PreviewStatus from "./PreviewStatus";
 import { useSoundPreview } from "./useSoundPreview";
 import { USER_SOUND_KINDS } from "./userSoundKinds";
 
@@ -24,6 +26,7 @@ const SoundEditorSheet = ({ sound, previewOptions, onAdded, onClose }) => {
     const [errors, setErrors] = useState({});
     const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
     const { addLabel, editTitle } = USER_SOUND_KINDS[sound.kind];
+    const isStation = sound.kind === "radio";
 
     const changeField = (fieldName, text) => {
         setDraft({ ...draft, [fieldName]: text });
@@ -35,13 +38,22 @@ const SoundEditorSheet = ({ sound, previewOptions, onAdded, onClose }) => {
         changeField("streamUrl", text);
     };
 
+    const validateDraft = (schema) => {
+        const result = validateInput(schema, draft);
+        setErrors(result.errors ?? {});
+        return result.output;
+    };
+
+    const testStation = () => {
+        const station = validateDraft(stationTestSchema);
+        if (station) preview.startPreview(station);
+    };
+
     const saveDraft = () => {
-        const result = validateInput(soundSchema, draft);
-        if (result.errors) {
-            setErrors(result.errors);
-            return;
-        }
-        dispatch(soundSaved(result.output));
+        const validSound = validateDraft(soundSchema);
+        if (!validSound) return;
+
+        dispatch(soundSaved(validSound));
         if (isNew) onAdded(sound.id);
         onClose();
     };
@@ -68,7 +80,7 @@ const SoundEditorSheet = ({ sound, previewOptions, onAdded, onClose }) => {
                 error={errors.name}
                 onChangeText={(text) => changeField("name", text)}
             />
-            {sound.kind === "radio" && (
+            {isStation && (
                 <>
                     <TextField
                         label="Stream address"
@@ -80,17 +92,35 @@ const SoundEditorSheet = ({ sound, previewOptions, onAdded, onClose }) => {
                         error={errors.streamUrl}
                         onChangeText={changeStreamUrl}
                     />
-                    <StationTest
-                        station={draft}
-                        preview={preview}
-                        onInvalid={setErrors}
-                    />
+                    <View style={styles.status}>
+                        <PreviewStatus
+                            preview={preview}
+                            idleText="A direct stream, or an .m3u or .pls list"
+                        />
+                    </View>
                 </>
             )}
-            <Button label="Save" onPress={saveDraft} />
+            <View style={styles.actions}>
+                {isStation && (
+                    <Button
+                        isSmall
+                        variant="secondary"
+                        label={preview.isRunning ? "Stop" : "Test"}
+                        onPress={preview.isRunning ? preview.stopPreview : testStation}
+                        style={styles.action}
+                    />
+                )}
+                <Button isSmall label="Save" onPress={saveDraft} style={styles.action} />
+            </View>
             {!isNew && <DeleteSoundButton sound={sound} onDeleted={onClose} />}
         </Sheet>
     );
 };
+
+const styles = StyleSheet.create({
+    status: { marginLeft: spacing.xs },
+    actions: { flexDirection: "row", gap: spacing.md },
+    action: { flex: 1 }
+});
 
 export default SoundEditorSheet;

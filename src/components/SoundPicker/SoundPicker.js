@@ -2,10 +2,12 @@ import { useState } from "react";
 import { useStore } from "react-redux";
 
 import { selectSound } from "@/state/selectors/soundSelectors";
+import { PALETTES } from "@/theme/palettes";
 
 import Button from "../Button";
 import ChipGroup from "../ChipGroup";
 import OverlayScreen from "../OverlayScreen";
+import SceneryBackground from "../Scenery/SceneryBackground";
 import BuiltinSoundsTab from "./BuiltinSoundsTab";
 import OwnFilesTab from "./OwnFilesTab";
 import PickerLayout from "./PickerLayout";
@@ -59,7 +61,14 @@ const SoundPicker = ({ purpose, previewVolume, selectedSoundId, onSelect, onClos
     return (
         <OverlayScreen
             title="Sound"
-            headerAction={<Button isSmall label="Done" onPress={onClose} />}
+            background={
+                tabName !== "builtin" && (
+                    <SceneryBackground palette={PALETTES.night} horizon={0.72} />
+                )
+            }
+            headerAction={
+                <Button isSmall variant="secondary" label="Done" onPress={onClose} />
+            }
             onClose={onClose}
             overlay={
                 editedSound && (

@@ -4,7 +4,6 @@ import { useDispatch, useSelector } from "react-redux";
 import { MAX_SOUNDS_PER_KIND } from "@/domain/sounds/soundLimits";
 import { toastShown } from "@/state/reducers/toastReducer";
 import { selectSoundsOfKind } from "@/state/selectors/soundSelectors";
-import { colors } from "@/theme/tokens";
 
 import AppText from "../AppText";
 import Button from "../Button";
@@ -69,7 +68,7 @@ const UserSoundsTab = ({
                     />
                 ))}
             </Card>
-            <AppText variant="caption" align="center" color={colors.textSecondary}>
+            <AppText variant="caption" align="center">
                 {note}
             </AppText>
         </ScrollContent>

@@ -19,7 +19,8 @@ export const USER_SOUND_KINDS = {
         icon: RadioTower,
         color: "#8f4450",
         emptyTitle: "No stations yet",
-        emptyMessage: "Add a station with the stream address from its website.",
+        emptyMessage:
+            "Copy the stream address from your favourite station’s website and add it here.",
         addLabel: "Add station",
         editTitle: "Edit station",
         deleteLabel: "Delete station",

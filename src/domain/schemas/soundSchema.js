@@ -40,4 +40,4 @@ const stationSchema = v.object({
 export const soundSchema = v.variant("kind", [userFileSchema, stationSchema]);
 
 /** A station can be tested before it has a name. */
-export const stationTestSchema = v.pick(stationSchema, ["streamUrl"]);
+export const stationTestSchema = v.omit(stationSchema, ["name"]);

@@ -2,7 +2,7 @@ import { parseStreamUrl } from "./streamUrl";
 
 // Playlist generators often have the extension in the query. Players handle .m3u8 (HLS).
 const PLAYLIST_EXTENSION = /\.(m3u|pls)($|[?#&;])/i;
-const PLS_ENTRY = /^file(\d*)\s*=\s*(.+)$/i;
+const PLS_ENTRY = /^file(\d*)\s*=\s*"?([^"]+)"?$/i;
 const ABSOLUTE_URL = /^https?:\/\//i;
 // Narrower than the URL grammar, so that an error page's markup is not read as a path.
 const RELATIVE_URL = /^[\w.~%/-]+(\?\S*)?$/;
