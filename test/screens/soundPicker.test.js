@@ -1,6 +1,7 @@
 import { screen } from "expo-router/testing-library";
 
 import { getSleepGain } from "@/domain/sounds/builtinSounds";
+import { startSleepMusic } from "@/state/thunks/sleepTimerThunks";
 
 import { createAlarmFixture } from "../support/fixtures";
 import { pressButton, pressControl, runAction } from "../support/renderApp";
@@ -88,4 +89,14 @@ test("Play preview plays the selected sound", async () => {
     expect(screen.getByTestId("selected-sound")).toHaveTextContent(
         "Morning birdsPlaying"
     );
+});
+
+test("a preview stops the sleep music", async () => {
+    const { device, services } = await renderSoundPicker();
+    await runAction(() => device.dispatch(startSleepMusic()));
+    expect(services.audio.getPlayers()).toHaveLength(1);
+
+    await pressControl("radio", "Rain");
+
+    expect(services.audio.getPlayers()).toEqual([]);
 });

@@ -64,3 +64,12 @@ test("sound picker with saved sounds, and the fallback notice", async ({
     await page.getByText("Playing Morning birds instead.").waitFor();
     await captureScreen(page, "ring-fallback");
 });
+
+test("sound picker opened at a sound in the last category", async ({ page }) => {
+    await openApp(page, {
+        route: "/nap",
+        collections: { napSettings: { soundId: "sunrise-piano" } }
+    });
+    await clickButton(page, /^Sound, /);
+    await captureScreen(page, "picker-sounds-scrolled");
+});
