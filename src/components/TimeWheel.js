@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
@@ -25,56 +26,67 @@ const TimeWheel = ({ timeMinutes, onChange }) => {
     const { use24h } = useSelector(selectTimeFormat);
     const hourLabels = use24h ? HOUR_LABELS_24H : HOUR_LABELS_12H;
     const hour = Math.floor(timeMinutes / 60);
-    const minute = timeMinutes % 60;
     const hourIndex = hour % hourLabels.length;
     const periodStartHour = hour - hourIndex;
-    const setHour = (nextHour) => onChange(nextHour * 60 + minute);
+    // Both wheels can report between two renders, so neither may merge with the props.
+    const latestTimeRef = useRef({ hour, minute: timeMinutes % 60 });
+
+    const changeTime = (fields) => {
+        const time = { ...latestTimeRef.current, ...fields };
+        latestTimeRef.current = time;
+        onChange(time.hour * 60 + time.minute);
+    };
 
     return (
-        <View style={styles.wheel}>
-            <View style={styles.selection} />
-            {/* React Native accepts a vertical list in a vertical ScrollView only below a horizontal one. */}
-            <ScrollView
-                horizontal
-                scrollEnabled={false}
-                contentContainerStyle={styles.columns}
-            >
-                <WheelColumn
-                    key={hourLabels.length}
-                    name="Hour"
-                    labels={hourLabels}
-                    value={hourIndex}
-                    onChange={(index) => setHour(periodStartHour + index)}
-                />
-                <AppText aria-hidden variant="numeral" style={styles.separator}>
-                    :
-                </AppText>
-                <WheelColumn
-                    name="Minute"
-                    labels={MINUTE_LABELS}
-                    value={minute}
-                    onChange={(nextMinute) => onChange(hour * 60 + nextMinute)}
-                />
-                {!use24h && (
-                    <View role="radiogroup" aria-label="AM or PM" style={styles.periods}>
-                        {PERIODS.map(({ label, startHour }) => (
-                            <RoundChip
-                                key={label}
-                                role="radio"
-                                label={label}
-                                isSelected={startHour === periodStartHour}
-                                onPress={() => setHour(startHour + hourIndex)}
-                            />
-                        ))}
-                    </View>
-                )}
-            </ScrollView>
+        <View style={styles.row}>
+            <View style={styles.wheel}>
+                <View style={styles.selection} />
+                {/* React Native accepts a vertical list in a vertical ScrollView only below a horizontal one. */}
+                <ScrollView
+                    horizontal
+                    scrollEnabled={false}
+                    contentContainerStyle={styles.columns}
+                >
+                    <WheelColumn
+                        key={hourLabels.length}
+                        name="Hour"
+                        labels={hourLabels}
+                        value={hourIndex}
+                        onChange={(index) =>
+                            changeTime({ hour: periodStartHour + index })
+                        }
+                    />
+                    <AppText aria-hidden variant="numeral" style={styles.separator}>
+                        :
+                    </AppText>
+                    <WheelColumn
+                        name="Minute"
+                        labels={MINUTE_LABELS}
+                        value={timeMinutes % 60}
+                        onChange={(minute) => changeTime({ minute })}
+                    />
+                </ScrollView>
+            </View>
+            {!use24h && (
+                <View role="radiogroup" aria-label="AM or PM" style={styles.periods}>
+                    {PERIODS.map(({ label, startHour }) => (
+                        <RoundChip
+                            key={label}
+                            role="radio"
+                            label={label}
+                            isSelected={startHour === periodStartHour}
+                            onPress={() => changeTime({ hour: startHour + hourIndex })}
+                        />
+                    ))}
+                </View>
+            )}
         </View>
     );
 };
 
 const styles = StyleSheet.create({
-    wheel: { justifyContent: "center" },
+    row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+    wheel: { flex: 1, justifyContent: "center" },
     selection: {
         position: "absolute",
         width: "100%",
@@ -84,13 +96,7 @@ const styles = StyleSheet.create({
     },
     columns: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
     separator: { marginBottom: spacing.sm },
-    periods: {
-        marginLeft: spacing.sm,
-        padding: spacing.xs,
-        gap: spacing.xs,
-        borderRadius: radii.round,
-        backgroundColor: colors.background
-    }
+    periods: { gap: spacing.xs }
 });
 
 export default TimeWheel;

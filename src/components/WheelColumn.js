@@ -1,8 +1,9 @@
 import WheelPicker, { withVirtualized } from "@quidone/react-native-wheel-picker";
 import { useMemo, useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useServices } from "@/hooks/useServices";
+import { clamp } from "@/utils/math";
 
 import WheelItem, { WHEEL_ITEM_HEIGHT } from "./WheelItem";
 
@@ -43,6 +44,9 @@ const WheelColumn = ({ name, labels, value, onChange }) => {
         onChange(index % labels.length);
     };
 
+    const handleAccessibilityAction = ({ nativeEvent: { actionName } }) =>
+        selectIndex(clamp(settledIndex + INDEX_STEPS[actionName], 0, items.length - 1));
+
     return (
         <View
             accessible
@@ -53,11 +57,9 @@ const WheelColumn = ({ name, labels, value, onChange }) => {
             aria-valuenow={value}
             aria-valuetext={labels[value]}
             accessibilityActions={ACCESSIBILITY_ACTIONS}
-            onAccessibilityAction={({ nativeEvent }) =>
-                selectIndex(middleIndex + value + INDEX_STEPS[nativeEvent.actionName])
-            }
+            onAccessibilityAction={handleAccessibilityAction}
         >
-            <View aria-hidden>
+            <View aria-hidden style={styles.viewport}>
                 <VirtualizedWheelPicker
                     testID={`wheel-${name}`}
                     data={items}
@@ -74,5 +76,7 @@ const WheelColumn = ({ name, labels, value, onChange }) => {
         </View>
     );
 };
+
+const styles = StyleSheet.create({ viewport: { overflow: "hidden" } });
 
 export default WheelColumn;

@@ -6,13 +6,13 @@ import { getCoveredMin } from "./adjustPlans";
 export const getPlanName = ({ kind, placeName = "Jet-lag" }) =>
     kind === "jetLag" ? `${placeName} plan` : "Clock-change plan";
 
-/** Returns "3 h ahead" or "Clocks go forward 1 h". */
+/** Returns "3 h ahead" or "1 h forward". */
 export const describePlanOffset = ({ kind, targetOffsetMin }) => {
     const duration = formatDuration(Math.abs(targetOffsetMin));
     const isAhead = targetOffsetMin > 0;
 
     if (kind === "jetLag") return `${duration} ${isAhead ? "ahead" : "behind"}`;
-    return `Clocks go ${isAhead ? "forward" : "back"} ${duration}`;
+    return `${duration} ${isAhead ? "forward" : "back"}`;
 };
 
 export const describePlanSteps = (adjustPlan) => {

@@ -6,7 +6,7 @@ import { pressButton, pressControl } from "../support/renderApp";
 
 test("check 5: the next dates of every second Monday are 14 days apart", async () => {
     await renderNewAlarmEditor({ time: "2027-01-10T21:00" });
-    await pressControl("radio", "Every second week");
+    await pressControl("radio", "Every 2 weeks");
     await pressButton(/^Start date/);
     await pressCalendarDate("2027-01-18");
 

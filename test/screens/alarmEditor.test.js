@@ -92,16 +92,19 @@ describe("the time wheel", () => {
         expect(minuteWheel).toHaveAccessibilityValue({ text: "59" });
     });
 
-    test("saves the visible value while it is still scrolling", async () => {
+    test("saves the visible values while both wheels are still scrolling", async () => {
         const { getStoredAlarms } = await renderNewAlarmEditor();
-        const hourWheel = screen.getByTestId("wheel-Hour", {
+        const [hourWheel, minuteWheel] = screen.getAllByTestId(/^wheel-/, {
             includeHiddenElements: true
         });
 
-        await runAction(() => fireEvent(hourWheel, "valueChanging", { index: 5 }));
+        await runAction(() => {
+            fireEvent(hourWheel, "valueChanging", { index: 5 });
+            fireEvent(minuteWheel, "valueChanging", { index: 15 });
+        });
         await pressButton("Save");
 
-        expect(getStoredAlarms()).toMatchObject([{ timeMinutes: 300 }]);
+        expect(getStoredAlarms()).toMatchObject([{ timeMinutes: 315 }]);
     });
 });
 

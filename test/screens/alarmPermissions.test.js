@@ -47,9 +47,7 @@ test("the switch stays off and says why while the permission is denied", async (
     await pressControl("switch", "Alarm at 07:00");
 
     expect(screen.getByRole("switch")).not.toBeChecked();
-    expect(
-        screen.getByText("This alarm is off. Tap Allow, then switch it on.")
-    ).toBeOnTheScreen();
+    expect(screen.getByText("Tap Allow, then switch this alarm on.")).toBeOnTheScreen();
 });
 
 test("a permission that is revoked after saving shows the banner and keeps the alarm on", async () => {

@@ -35,7 +35,7 @@ test("the next dates follow the interval and a past start date", async () => {
 });
 
 test("a second press deselects a chosen date", async () => {
-    await chooseRepeatType("Chosen dates");
+    await chooseRepeatType("Dates");
 
     for (const date of ["2027-02-03", "2027-01-20", "2027-01-14", "2027-01-20"])
         await pressCalendarDate(date);
@@ -44,17 +44,17 @@ test("a second press deselects a chosen date", async () => {
 });
 
 test("chosen dates survive a visit to another repeat type", async () => {
-    await chooseRepeatType("Chosen dates");
+    await chooseRepeatType("Dates");
     await pressCalendarDate("2027-01-20");
 
     await pressControl("radio", "Weekdays");
-    await pressControl("radio", "Chosen dates");
+    await pressControl("radio", "Dates");
 
     expect(screen.getByText("Next: Wed 20 Jan")).toBeOnTheScreen();
 });
 
 test("a past date cannot be chosen", async () => {
-    await chooseRepeatType("Chosen dates");
+    await chooseRepeatType("Dates");
 
     expect(
         screen.getByRole("checkbox", { name: "Sunday 10 January 2027" })
@@ -62,18 +62,16 @@ test("a past date cannot be chosen", async () => {
 });
 
 test("today's date is refused after the alarm time", async () => {
-    await chooseRepeatType("Chosen dates");
+    await chooseRepeatType("Dates");
     await pressCalendarDate("2027-01-11");
 
     await pressButton("Save");
 
-    expect(screen.getByRole("alert")).toHaveTextContent(
-        "Choose a date on which this time is still ahead."
-    );
+    expect(screen.getByRole("alert")).toHaveTextContent("Choose an upcoming date.");
 });
 
 test("a rule with no weekday is refused", async () => {
-    await chooseRepeatType("Every second week");
+    await chooseRepeatType("Every 2 weeks");
     await pressControl("checkbox", "Tuesday");
 
     await pressButton("Save");

@@ -81,7 +81,7 @@ test("repeat rules", async ({ page }) => {
     await openApp(page, { route: "/alarms/new", time });
     await clickControl(page, "radio", "Every few days");
     await captureScreen(page, "alarm-interval");
-    await clickControl(page, "radio", "Chosen dates");
+    await clickControl(page, "radio", "Dates");
     await clickButton(page, "Save");
     await captureScreen(page, "alarm-invalid");
     for (const day of [12, 13, 18, 19])
@@ -111,13 +111,15 @@ test("plans", async ({ page }) => {
     await captureScreen(page, "alarm-clock-change");
 });
 
-test.describe("with a 12-hour clock", () => {
-    test.use({ locale: "en-US" });
-
-    test("alarm list and editor", async ({ page }) => {
-        await openApp(page, { route: "/alarms", time, collections });
-        await captureScreen(page, "alarms-list-12h");
-        await clickButton(page, /^5:15 AM/);
-        await captureScreen(page, "alarm-editor-12h");
+test("12-hour clock", async ({ page }) => {
+    await openApp(page, {
+        route: "/alarms",
+        time,
+        collections: { ...collections, settings: { use24h: false } }
     });
+    await captureScreen(page, "alarms-list-12h");
+    await clickButton(page, /^5:15 AM/);
+    await captureScreen(page, "alarm-editor-12h");
+    await clickButton(page, /^Clock change/);
+    await captureScreen(page, "alarm-clock-change-12h");
 });

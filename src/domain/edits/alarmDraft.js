@@ -2,10 +2,11 @@ import { delayPlanStart } from "../adjustPlans";
 import { hasSound, hasVibration } from "../alarm";
 import { getNextOccurrences } from "../occurrences";
 import { createNextRingEvent } from "../ring/pendingRingEvent";
+import { getDismissedIds } from "../ring/ringEvent";
 import { alarmSchema } from "../schemas/alarmSchema";
 import { validateInput } from "../schemas/fields";
 import { FALLBACK_SOUND_ID, NO_SOUND_ID } from "../sounds/builtinSounds";
-import { getFinishedIds, resolveDraft } from "./alarmEdits";
+import { resolveDraft } from "./alarmEdits";
 import { hasRepeatField } from "./repeatEdits";
 
 export const MAX_ALARM_COUNT = 200;
@@ -16,7 +17,7 @@ const getUnansweredOccurrences = ({ alarm, adjustPlan, ringEvents }, clock) => {
     const nextEvent = createNextRingEvent({
         alarm,
         adjustPlan,
-        finishedIds: getFinishedIds(ringEvents),
+        finishedIds: getDismissedIds(ringEvents),
         ...clock
     });
     if (!nextEvent) return [];
@@ -54,7 +55,7 @@ export const validateDraft = ({ alarm, occurrences }) => {
     if (occurrences.length === 0) {
         errors.repeat = hasRepeatField(alarm.repeat, "weekdays")
             ? "Choose at least one day."
-            : "Choose a date on which this time is still ahead.";
+            : "Choose an upcoming date.";
     }
     if (!isAudible && !hasVibration(alarm))
         errors.vibrate = "A silent alarm needs vibration to wake you.";

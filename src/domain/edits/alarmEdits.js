@@ -2,7 +2,7 @@ import { ISO_WEEKDAYS } from "@/utils/formatDate";
 
 import { findAdjustPlan } from "../planShift";
 import { createNextRingEvent } from "../ring/pendingRingEvent";
-import { isFinished } from "../ring/ringEvent";
+import { getDismissedIds, isFinished } from "../ring/ringEvent";
 import { hasSameTiming } from "./repeatEdits";
 
 // A `schedule` is { alarms, adjustPlans, ringEvents }, and a `clock` is { now, timeZone }.
@@ -15,9 +15,6 @@ export const findAlarm = ({ alarms }, alarmId) =>
 
 export const findPendingEvent = ({ ringEvents }, alarmId) =>
     ringEvents.find((event) => event.alarmId === alarmId && !isFinished(event)) ?? null;
-
-export const getFinishedIds = (ringEvents) =>
-    new Set(ringEvents.filter(isFinished).map(({ id }) => id));
 
 export const updateAlarm = ({ alarms }, alarmId, fields) => ({
     alarms: alarms.map((alarm) =>
@@ -42,7 +39,7 @@ export const getFirstAvailableDate = ({ alarm, adjustPlan, ringEvents }, clock) 
     createNextRingEvent({
         alarm: { ...alarm, repeat: DAILY_REPEAT, skipNextDate: null },
         adjustPlan,
-        finishedIds: getFinishedIds(ringEvents),
+        finishedIds: getDismissedIds(ringEvents),
         ...clock
     }).date;
 

@@ -6,7 +6,6 @@ import { useDispatch, useSelector } from "react-redux";
 import Button from "@/components/Button";
 import Screen from "@/components/Screen";
 import ScreenHeader from "@/components/ScreenHeader";
-import TextField from "@/components/TextField";
 import { validateDraft } from "@/domain/edits/alarmDraft";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { usePermissionPrimer } from "@/hooks/usePermissionPrimer";
@@ -14,12 +13,7 @@ import { toastShown } from "@/state/reducers/toastReducer";
 import { selectAlarm } from "@/state/selectors/alarmSelectors";
 import { deleteAlarm, saveAlarm } from "@/state/thunks/alarmThunks";
 
-import EditorLayout from "./EditorLayout";
-import PlanSection from "./Plans/PlanSection";
-import RepeatSection from "./Repeat/RepeatSection";
-import SkipNextCard from "./Repeat/SkipNextCard";
-import TimeSection from "./TimeSection";
-import WakeSection from "./Wake/WakeSection";
+import AlarmForm from "./AlarmForm";
 import { EDITOR_OVERLAYS } from "./editorOverlays";
 import { useAlarmDraft } from "./useAlarmDraft";
 
@@ -32,7 +26,6 @@ const AlarmEditor = ({ initialAlarm, isNew }) => {
     const [overlayName, setOverlayName] = useState(null);
     const [isSubmitted, setIsSubmitted] = useState(false);
     const { output: validAlarm, errors = {} } = validateDraft(draft);
-    const visibleErrors = isSubmitted ? errors : {};
     const Overlay = EDITOR_OVERLAYS[overlayName];
 
     const openOverlay = (name) => {
@@ -74,22 +67,11 @@ const AlarmEditor = ({ initialAlarm, isNew }) => {
             <ScreenHeader isModal title={isNew ? "New alarm" : "Edit alarm"}>
                 <Button isSmall label="Save" onPress={handleSave} />
             </ScreenHeader>
-            <EditorLayout timeSection={<TimeSection draft={draft} />}>
-                <RepeatSection
-                    draft={draft}
-                    errors={visibleErrors}
-                    onOpen={openOverlay}
-                />
-                <SkipNextCard draft={draft} />
-                <TextField
-                    label="Label"
-                    placeholder="Work, gym, early shift…"
-                    value={draft.alarm.label}
-                    error={visibleErrors.label}
-                    onChangeText={(label) => draft.changeFields({ label })}
-                />
-                <WakeSection draft={draft} errors={visibleErrors} onOpen={openOverlay} />
-                <PlanSection adjustPlan={draft.adjustPlan} onOpen={openOverlay} />
+            <AlarmForm
+                draft={draft}
+                errors={isSubmitted ? errors : {}}
+                onOpen={openOverlay}
+            >
                 {storedAlarm && (
                     <Button
                         isSmall
@@ -99,7 +81,7 @@ const AlarmEditor = ({ initialAlarm, isNew }) => {
                         onPress={handleDelete}
                     />
                 )}
-            </EditorLayout>
+            </AlarmForm>
         </Screen>
     );
 };

@@ -25,7 +25,7 @@ const TimeSection = ({ draft: { alarm, occurrences, changeFields } }) => {
             >
                 {nextOccurrence
                     ? `Wakes you ${describeTimeUntil(nextOccurrence.fireAt, now, timeFormat)}`
-                    : "No day chosen yet"}
+                    : "No upcoming day chosen"}
             </AppText>
         </View>
     );

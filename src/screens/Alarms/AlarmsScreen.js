@@ -6,11 +6,14 @@ import { useDispatch, useSelector } from "react-redux";
 
 import EmptyState from "@/components/EmptyState";
 import IconButton from "@/components/IconButton";
-import PermissionBanner from "@/components/PermissionBanner";
+import PermissionBanner, {
+    selectHasPermissionBanner
+} from "@/components/PermissionBanner";
 import SceneryBackground from "@/components/Scenery/SceneryBackground";
 import Screen from "@/components/Screen";
 import ScreenHeader from "@/components/ScreenHeader";
 import { listContentStyle } from "@/components/ScrollContent";
+import SplitLayout from "@/components/SplitLayout";
 import { useLayout } from "@/hooks/useLayout";
 import { usePermissionPrimer } from "@/hooks/usePermissionPrimer";
 import { selectListedAlarms } from "@/state/selectors/alarmSelectors";
@@ -27,8 +30,9 @@ const LIST_BOTTOM_PADDING = 88;
 const AlarmsScreen = () => {
     const dispatch = useDispatch();
     const router = useRouter();
-    const { isCompact } = useLayout();
+    const { isCompact, isLandscape } = useLayout();
     const alarms = useSelector(selectListedAlarms);
+    const hasBanner = useSelector(selectHasPermissionBanner);
     const { runAfterPrimer, primerSheet } = usePermissionPrimer();
     const isEmpty = alarms.length === 0;
     const addAlarm = () => router.navigate("/alarms/new");
@@ -38,6 +42,14 @@ const AlarmsScreen = () => {
         if (enabled) runAfterPrimer(switchAlarm);
         else switchAlarm();
     };
+
+    const nextAlarmCard = !isEmpty && <NextAlarmCard />;
+    const listHeader = (hasBanner || !isLandscape) && (
+        <>
+            <PermissionBanner />
+            {!isLandscape && nextAlarmCard}
+        </>
+    );
 
     return (
         <Screen
@@ -59,30 +71,32 @@ const AlarmsScreen = () => {
                     onPress={addAlarm}
                 />
             </ScreenHeader>
-            <FlatList
-                data={alarms}
-                renderItem={({ item }) => (
-                    <AlarmRow alarm={item} onSwitch={handleSwitch} />
-                )}
-                windowSize={5}
-                indicatorStyle="white"
-                contentContainerStyle={[listContentStyle, !isEmpty && styles.rows]}
-                ListHeaderComponentStyle={styles.header}
-                ListHeaderComponent={
-                    <>
-                        <PermissionBanner />
-                        {!isEmpty && <NextAlarmCard />}
-                    </>
-                }
-                ListEmptyComponent={
-                    <EmptyState
-                        icon={Sunrise}
-                        title="No alarms yet"
-                        message="Set a time and wake to a slow sunrise."
-                        action={{ label: "Add alarm", icon: Plus, onPress: addAlarm }}
-                    />
-                }
-            />
+            <SplitLayout sidebar={isLandscape && nextAlarmCard}>
+                <FlatList
+                    data={alarms}
+                    renderItem={({ item }) => (
+                        <AlarmRow alarm={item} onSwitch={handleSwitch} />
+                    )}
+                    windowSize={5}
+                    indicatorStyle="white"
+                    contentContainerStyle={[listContentStyle, !isEmpty && styles.rows]}
+                    ListHeaderComponentStyle={styles.header}
+                    ListHeaderComponent={listHeader}
+                    ListEmptyComponent={
+                        <EmptyState
+                            icon={Sunrise}
+                            title="No alarms yet"
+                            message="Set a time and wake to a slow sunrise."
+                            action={{
+                                label: "Add alarm",
+                                icon: Plus,
+                                isSmall: isCompact,
+                                onPress: addAlarm
+                            }}
+                        />
+                    }
+                />
+            </SplitLayout>
         </Screen>
     );
 };

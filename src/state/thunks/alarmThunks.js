@@ -16,7 +16,7 @@ import { selectAdjustPlan, selectAlarm } from "../selectors/alarmSelectors";
 import { syncNotifications } from "./commitChanges";
 import { requestAlarmPermissions } from "./permissionThunks";
 
-const DENIED_TOAST = { message: "This alarm is off. Tap Allow, then switch it on." };
+const DENIED_TOAST = { message: "Tap Allow, then switch this alarm on." };
 const EXPIRED_TOAST = { message: "Its dates have passed. Choose new ones." };
 
 /** Tells the user when the alarm rings, or disables it if the OS refuses to schedule it. */
@@ -52,7 +52,8 @@ export const saveAlarm =
         const enabled = await dispatch(requestAlarmPermissions());
 
         dispatch(alarmSaved({ alarm: { ...alarm, enabled }, adjustPlan }));
-        if (enabled) await dispatch(confirmSwitchOn(alarm.id));
+        // Not awaited, so the editor closes without waiting for every OS call.
+        if (enabled) dispatch(confirmSwitchOn(alarm.id));
         else dispatch(toastShown(DENIED_TOAST));
     };
 

@@ -83,7 +83,7 @@ const JetLagPlanner = ({ draft, onClose }) => {
             draft={draft}
             proposedPlan={getProposedPlan()}
             emptyTexts={isComplete ? NO_DIFFERENCE_TEXTS : INCOMPLETE_TEXTS}
-            note="Your usual time returns the day after you leave. Open Slowdawn after landing, so your alarms follow the local time."
+            note="Open Slowdawn after landing, so your alarms follow the local time. Your usual wake time returns the day after you leave."
             overlay={overlays[overlayName]}
             onClose={onClose}
         >

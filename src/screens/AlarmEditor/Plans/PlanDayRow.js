@@ -9,7 +9,6 @@ import { formatTime } from "@/utils/format";
 import { formatDate } from "@/utils/formatDate";
 
 const LAST_DAY_NAMES = { jetLag: "Departure", timeChange: "Clocks change" };
-const MARKER_SIZE = 12;
 
 const PlanDayRow = ({ day: { date, fireAt, shiftMin, hasRing }, adjustPlan }) => {
     const timeFormat = useSelector(selectTimeFormat);
@@ -22,11 +21,8 @@ const PlanDayRow = ({ day: { date, fireAt, shiftMin, hasRing }, adjustPlan }) =>
         hasRing && fireDate !== date && `Rings ${formatDate(fireDate)}`
     ].filter(Boolean);
     const color = hasRing ? colors.text : colors.textSecondary;
-    // The axis runs from the plan's earliest time to its latest.
-    const markerFraction =
-        (shiftMin + Math.max(targetOffsetMin, 0)) / Math.abs(targetOffsetMin);
-    const markerStyle = {
-        left: `${markerFraction * 100}%`,
+    const shiftStyle = {
+        width: `${Math.abs(shiftMin / targetOffsetMin) * 100}%`,
         backgroundColor: hasRing ? colors.accent : colors.track
     };
 
@@ -45,8 +41,8 @@ const PlanDayRow = ({ day: { date, fireAt, shiftMin, hasRing }, adjustPlan }) =>
                     </AppText>
                 ))}
             </View>
-            <View style={styles.axis}>
-                <View style={[styles.marker, markerStyle]} />
+            <View style={styles.track}>
+                <View style={[styles.shift, shiftStyle]} />
             </View>
             <AppText variant="title" align="right" color={color} style={styles.time}>
                 {time}
@@ -63,19 +59,8 @@ const styles = StyleSheet.create({
         paddingVertical: spacing.sm
     },
     date: { width: "36%", minWidth: 104, paddingRight: spacing.sm },
-    axis: {
-        flex: 1,
-        justifyContent: "center",
-        height: 2,
-        backgroundColor: colors.control
-    },
-    marker: {
-        position: "absolute",
-        width: MARKER_SIZE,
-        height: MARKER_SIZE,
-        marginLeft: -MARKER_SIZE / 2,
-        borderRadius: radii.round
-    },
+    track: { flex: 1, borderRadius: radii.round, backgroundColor: colors.background },
+    shift: { height: 8, borderRadius: radii.round },
     time: { width: "30%", minWidth: 94, fontSize: 20, fontVariant: ["tabular-nums"] }
 });
 

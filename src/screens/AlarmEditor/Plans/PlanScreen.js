@@ -30,7 +30,7 @@ const PlanScreen = ({
     children,
     ...screenProps
 }) => {
-    const { isCompact } = useLayout();
+    const { isCompact, isLandscape } = useLayout();
     const { alarm, adjustPlan } = draft.evaluateWithPlan(proposedPlan);
     const isInUse = proposedPlan === draft.adjustPlan;
 
@@ -39,11 +39,27 @@ const PlanScreen = ({
         onClose();
     };
 
+    const actionButton = adjustPlan && (
+        <Button
+            isSmall={isCompact || isLandscape}
+            label={isInUse ? "Remove plan" : "Use this plan"}
+            variant={isInUse ? "danger" : "primary"}
+            onPress={handlePress}
+        />
+    );
+    const replacementNote = draft.adjustPlan && !isInUse && (
+        <Note>Replaces: {getPlanName(draft.adjustPlan)}</Note>
+    );
+
     return (
         <OverlayScreen
+            headerAction={isLandscape && actionButton}
             background={
                 !adjustPlan && (
-                    <SceneryBackground palette={PALETTES.night} horizon={0.74} />
+                    <SceneryBackground
+                        palette={PALETTES.night}
+                        horizon={isCompact ? 0.84 : 0.74}
+                    />
                 )
             }
             onClose={onClose}
@@ -53,6 +69,7 @@ const PlanScreen = ({
                 {children}
                 {adjustPlan ? (
                     <>
+                        {isLandscape && replacementNote}
                         <PlanCard alarm={alarm} adjustPlan={adjustPlan} />
                         <Note>{note}</Note>
                     </>
@@ -63,17 +80,10 @@ const PlanScreen = ({
                     />
                 )}
             </ScrollContent>
-            {adjustPlan && (
+            {actionButton && !isLandscape && (
                 <View style={[listContentStyle, styles.footer]}>
-                    {draft.adjustPlan && !isInUse && (
-                        <Note>Replaces: {getPlanName(draft.adjustPlan)}</Note>
-                    )}
-                    <Button
-                        isSmall={isCompact}
-                        label={isInUse ? "Remove plan" : "Use this plan"}
-                        variant={isInUse ? "danger" : "primary"}
-                        onPress={handlePress}
-                    />
+                    {replacementNote}
+                    {actionButton}
                 </View>
             )}
         </OverlayScreen>

@@ -21,9 +21,9 @@ import WeekdayPicker from "./WeekdayPicker";
 const REPEAT_OPTIONS = [
     { value: "once", label: "Once" },
     { value: "weekdays", label: "Weekdays" },
+    { value: "dates", label: "Dates" },
     { value: "everyNDays", label: "Every few days" },
-    { value: "everyNthWeekday", label: "Every second week" },
-    { value: "dates", label: "Chosen dates" }
+    { value: "everyNthWeekday", label: "Every 2 weeks" }
 ];
 
 const RepeatSection = ({ draft, errors, onOpen }) => {
@@ -52,6 +52,7 @@ const RepeatSection = ({ draft, errors, onOpen }) => {
                 selectedValue={repeat.type}
                 onSelect={changeType}
             />
+            <FieldError message={errors.repeat ?? errors["repeat.dates"]} />
             {hasRepeatField(repeat, "weekdays") && (
                 <WeekdayPicker
                     weekdays={repeat.weekdays}
@@ -67,7 +68,6 @@ const RepeatSection = ({ draft, errors, onOpen }) => {
                     }
                 />
             )}
-            <FieldError message={errors.repeat ?? errors["repeat.dates"]} />
             {hasRepeatField(repeat, "anchorDate") && (
                 <Card>
                     {hasRepeatField(repeat, "intervalN") && (

@@ -1,6 +1,3 @@
-import Clock from "lucide-react-native/icons/clock";
-import Repeat from "lucide-react-native/icons/repeat";
-
 import Card from "@/components/Card";
 import Sheet from "@/components/Sheet";
 import StepperRow from "@/components/StepperRow";
@@ -14,14 +11,12 @@ const SnoozeSheet = ({ draft: { alarm, changeFields }, onClose }) => (
     <Sheet title="Snooze" onClose={onClose}>
         <Card>
             <MinutesSlider
-                icon={Clock}
                 label="Snooze length"
                 range={ALARM_RANGES.snoozeMin}
                 value={alarm.snoozeMin}
                 onChange={(snoozeMin) => changeFields({ snoozeMin })}
             />
             <StepperRow
-                icon={Repeat}
                 label="Snoozes"
                 range={ALARM_RANGES.maxSnoozes}
                 value={alarm.maxSnoozes}
