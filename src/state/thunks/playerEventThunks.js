@@ -68,6 +68,6 @@ export const handleLoopError = (soundId) => (dispatch, getState) => {
     const { id, name } = findBuiltinSound(DEFAULT_SLEEP_SOUND_ID);
     dispatch(loopsChanged({ layers: [{ soundId: id, volume }] }));
     dispatch(
-        toastShown({ message: `Your sound couldn’t be played, so this is ${name}.` })
+        toastShown({ message: `Your sound isn’t available. Playing ${name} instead.` })
     );
 };
