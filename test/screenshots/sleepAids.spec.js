@@ -1,4 +1,5 @@
 import { clickButton, jumpTo, openApp, test } from "../e2e/support/appPage";
+import { createAlarmFixture } from "../support/fixtures";
 import { captureScreen } from "./captureScreen";
 
 const time = "2027-01-11T22:47";
@@ -46,4 +47,31 @@ test("sound mixer", async ({ page }) => {
     await captureScreen(page, "mixer-paused");
     await clickControl(page, "checkbox", "Fan");
     await captureScreen(page, "mixer-full");
+});
+
+test("playback on Home", async ({ page }) => {
+    await openApp(page, { time });
+    await clickButton(page, "Play Night piano");
+    await captureScreen(page, "home-sleep-music");
+    await clickButton(page, "Sleep timer");
+    await clickButton(page, "Start");
+    await clickButton(page, "Back");
+    await captureScreen(page, "home-sleep-timer");
+});
+
+test("sound mixer on iOS with an alarm due", async ({ page }) => {
+    await openApp(page, {
+        route: "/sounds",
+        time,
+        collections: {
+            alarms: [createAlarmFixture()],
+            settings: { use24h: false },
+            sleepSettings: { hasMixStopTime: true }
+        },
+        configureServices: (services) => {
+            services.platform = "ios";
+        }
+    });
+    await clickControl(page, "radio", "Early morning");
+    await captureScreen(page, "mixer-ios");
 });

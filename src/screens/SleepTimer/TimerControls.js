@@ -46,7 +46,6 @@ const TimerControls = () => {
                     }}
                 />
             )}
-            <KeepOpenNotice />
             {layers.length > 0 && (
                 <Card>
                     <VolumeRow
@@ -61,6 +60,7 @@ const TimerControls = () => {
                 style={styles.stopButton}
                 onPress={() => dispatch(playbackStopped())}
             />
+            <KeepOpenNotice />
         </HeroLayout>
     );
 };

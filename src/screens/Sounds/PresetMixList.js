@@ -16,7 +16,10 @@ import { colors, radii, spacing } from "@/theme/tokens";
 const SCENERY_BY_PRESET_ID = {
     fallingAsleep: { palette: PALETTES.dusk },
     deepSleep: { palette: PALETTES.night, moon: { x: 0.8, y: 0.3 } },
-    earlyMorning: { palette: PALETTES.morning }
+    // Darker ridges keep the caption readable.
+    earlyMorning: {
+        palette: { ...PALETTES.morning, ridges: ["#3d4d6b", colors.background] }
+    }
 };
 const SCRIM_COLORS = [0.8, 0.55, 0].map((alpha) => applyAlpha(colors.background, alpha));
 

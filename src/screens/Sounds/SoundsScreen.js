@@ -1,10 +1,12 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import SceneryBackground from "@/components/Scenery/SceneryBackground";
 import Screen from "@/components/Screen";
 import ScreenHeader from "@/components/ScreenHeader";
 import ScrollContent from "@/components/ScrollContent";
 import { useLayout } from "@/hooks/useLayout";
+import { PALETTES } from "@/theme/palettes";
 import { colors, radii, sizes, spacing } from "@/theme/tokens";
 
 import MixControls from "./MixControls";
@@ -32,7 +34,10 @@ const SoundsScreen = () => {
     );
 
     return (
-        <Screen overlay={sheet}>
+        <Screen
+            background={<SceneryBackground palette={PALETTES.night} horizon={0.55} />}
+            overlay={sheet}
+        >
             <ScreenHeader title="Sounds" />
             <View style={isLandscape ? styles.landscape : styles.portrait}>
                 <View style={styles.browser}>
