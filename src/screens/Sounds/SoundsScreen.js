@@ -70,7 +70,11 @@ const styles = StyleSheet.create({
     browser: { flex: 1.3 },
     sidebar: { flex: 1 },
     sidebarContent: { paddingLeft: 0, paddingBottom: spacing.sm },
-    footer: { paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
+    footer: {
+        gap: spacing.sm,
+        paddingHorizontal: spacing.screen,
+        paddingVertical: spacing.md
+    },
     panel: {
         gap: spacing.md,
         padding: spacing.lg,

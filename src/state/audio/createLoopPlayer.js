@@ -96,7 +96,7 @@ export const createLoopPlayer = ({
             updateVolume();
         },
 
-        /** Fades out for good; `onSilent` must release the player. */
+        /** Starts the final fade. `onSilent` must release the player. */
         fadeOut: (onSilent) => {
             isStopping = true;
             stopPlaying(onSilent);
