@@ -1,8 +1,6 @@
 import { StyleSheet } from "react-native";
-import { useDispatch } from "react-redux";
 
-import { useServices } from "@/hooks/useServices";
-import { toastShown } from "@/state/reducers/toastReducer";
+import { useOpenUrl } from "@/hooks/useOpenUrl";
 import { colors, sizes } from "@/theme/tokens";
 
 import AppText from "../AppText";
@@ -12,18 +10,10 @@ const PROVIDER_URL = "https://open-meteo.com/";
 
 /** The provider's licence requires this link next to each display of its data. */
 const AttributionLink = ({ isShort = false }) => {
-    const dispatch = useDispatch();
-    const { browser } = useServices();
-
-    const openProviderSite = () =>
-        browser
-            .openUrl(PROVIDER_URL)
-            .catch(() =>
-                dispatch(toastShown({ message: "Couldn’t open open-meteo.com" }))
-            );
+    const openUrl = useOpenUrl();
 
     return (
-        <Touchable role="link" onPress={openProviderSite} style={styles.link}>
+        <Touchable role="link" onPress={() => openUrl(PROVIDER_URL)} style={styles.link}>
             <AppText
                 variant="caption"
                 color={isShort ? colors.text : colors.textSecondary}

@@ -7,7 +7,6 @@ import {
     goodMorningOpened,
     selectIsGoodMorningPending
 } from "@/state/reducers/goodMorningReducer";
-import { nightClockWoken } from "@/state/reducers/nightClockReducer";
 import { selectIsRingActive } from "@/state/selectors/ringSelectors";
 
 const selectShouldOpen = (state) =>
@@ -25,7 +24,6 @@ export const useGoodMorningNavigation = () => {
         if (!shouldOpen) return;
 
         dispatch(goodMorningOpened());
-        dispatch(nightClockWoken());
         router.navigate("/good-morning");
     }, [dispatch, router, shouldOpen]);
 };
