@@ -1,5 +1,4 @@
 import Trash from "lucide-react-native/icons/trash";
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
@@ -20,23 +19,16 @@ const renderUnderlay = () => (
 );
 
 /** Calls `onDelete` once the card in `children` has been swiped off to the left. */
-const SwipeToDelete = ({ onDelete, children }) => {
-    // The release that ends a swipe must not also press the card.
-    const [isSwiping, setIsSwiping] = useState(false);
-
-    return (
-        <ReanimatedSwipeable
-            rightThreshold={DELETE_THRESHOLD}
-            renderRightActions={renderUnderlay}
-            onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-            onSwipeableWillClose={() => setIsSwiping(false)}
-            onSwipeableOpen={() => onDelete()}
-            containerStyle={styles.container}
-        >
-            <View style={isSwiping && styles.inert}>{children}</View>
-        </ReanimatedSwipeable>
-    );
-};
+const SwipeToDelete = ({ onDelete, children }) => (
+    <ReanimatedSwipeable
+        rightThreshold={DELETE_THRESHOLD}
+        renderRightActions={renderUnderlay}
+        onSwipeableOpen={() => onDelete()}
+        containerStyle={styles.container}
+    >
+        {children}
+    </ReanimatedSwipeable>
+);
 
 /** Returns the props that give the card's button a Delete action for screen readers. */
 export const getDeleteActionProps = (onDelete) => ({
@@ -46,7 +38,6 @@ export const getDeleteActionProps = (onDelete) => ({
 
 const styles = StyleSheet.create({
     container: { borderRadius: radii.card },
-    inert: { pointerEvents: "none" },
     underlay: {
         flex: 1,
         flexDirection: "row",
