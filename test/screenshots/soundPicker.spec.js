@@ -24,9 +24,9 @@ test("sound picker without saved sounds", async ({ page, streamServer }) => {
     await captureScreen(page, "picker-radio-empty");
     await clickButton(page, "Add station");
     await page.getByLabel("Stream address").fill(`${streamServer.origin}/live`);
-    await clickButton(page, "Save");
     streamServer.isStalled = true;
     await clickButton(page, "Test");
+    await clickButton(page, "Save");
     await captureScreen(page, "picker-station-new");
 });
 
