@@ -1,8 +1,12 @@
 import { reloadAppAsync } from "expo";
 
+import { serializeCollection } from "@/state/persistence/storageFormat";
+
+import { createSampleData } from "./createSampleData";
 import { devServices } from "./devServices";
 
-const { clock, notificationGateway, permissions } = devServices;
+const { battery, clock, network, notificationGateway, permissions, storage } =
+    devServices;
 
 const simulateResume = () => clock.jumpTo(clock.getNow());
 
@@ -22,8 +26,25 @@ const toggleNotificationPermission = () => {
     simulateResume();
 };
 
+const toggleNetwork = () => {
+    network.isOnline = !network.isOnline;
+};
+
+const loadSampleData = async () => {
+    for (const [name, data] of Object.entries(createSampleData(clock))) {
+        await storage.setItem(`slowdawn/${name}`, serializeCollection(data));
+    }
+    await reloadAppAsync();
+};
+
 export const DEV_COMMANDS = [
     { label: "Jump to next alarm event", runCommand: jumpToNextEntry },
     { label: "Deny or grant notifications", runCommand: toggleNotificationPermission },
+    { label: "Weather offline or online", runCommand: toggleNetwork },
+    {
+        label: "Plug in or unplug",
+        runCommand: () => battery.setPluggedIn(!battery.isPluggedIn)
+    },
+    { label: "Replace data with samples", runCommand: loadSampleData },
     { label: "Reboot", runCommand: () => reloadAppAsync() }
 ];

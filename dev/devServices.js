@@ -1,7 +1,6 @@
 import { Platform } from "react-native";
 
 import { backButton } from "@/services/backButton";
-import { battery } from "@/services/battery";
 import { brightness as androidBrightness } from "@/services/brightness.android";
 import { brightness as iosBrightness } from "@/services/brightness.ios";
 import { files } from "@/services/files";
@@ -15,7 +14,7 @@ import { createOffsetClock } from "./createOffsetClock";
 
 const { clock, appState } = createOffsetClock(portableServices);
 
-const PHONE_SERVICES = { backButton, battery, files, keepAwake, location, sharing };
+const PHONE_SERVICES = { backButton, files, keepAwake, location, sharing };
 const EXPO_GO_SERVICES = {
     android: { ...PHONE_SERVICES, brightness: androidBrightness },
     ios: { ...PHONE_SERVICES, brightness: iosBrightness }

@@ -1,3 +1,4 @@
+import moment from "moment-timezone";
 import * as v from "valibot";
 
 export const idSchema = v.pipe(v.string(), v.nonEmpty());
@@ -5,6 +6,11 @@ export const idSchema = v.pipe(v.string(), v.nonEmpty());
 export const dateSchema = v.pipe(v.string(), v.isoDate());
 
 export const instantSchema = v.pipe(v.number(), v.safeInteger());
+
+export const timeZoneSchema = v.pipe(
+    v.string(),
+    v.check((timeZone) => moment.tz.zone(timeZone) !== null)
+);
 
 export const createRangeSchema = ({ minimum, maximum }, message) =>
     v.pipe(v.number(message), v.minValue(minimum, message), v.maxValue(maximum, message));

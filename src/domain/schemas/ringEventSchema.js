@@ -1,8 +1,7 @@
-import moment from "moment-timezone";
 import * as v from "valibot";
 
 import { alarmSchema } from "./alarmSchema";
-import { dateSchema, idSchema, instantSchema } from "./fields";
+import { dateSchema, idSchema, instantSchema, timeZoneSchema } from "./fields";
 
 export const ringEventSchema = v.object({
     id: idSchema,
@@ -10,10 +9,7 @@ export const ringEventSchema = v.object({
     kind: alarmSchema.entries.kind,
     label: v.string(),
     date: dateSchema,
-    timeZone: v.pipe(
-        v.string(),
-        v.check((timeZone) => moment.tz.zone(timeZone) !== null)
-    ),
+    timeZone: timeZoneSchema,
     scheduledAt: instantSchema,
     // The end of the latest snooze or pause.
     resumeAt: v.nullable(instantSchema),
