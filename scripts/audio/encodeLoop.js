@@ -1,9 +1,11 @@
 const { CHANNEL_COUNT, RAW_INPUT, SAMPLE_RATE, runFfmpeg } = require("./pcm");
 
 const AAC_FRAME_LENGTH = 1024;
-// On tonal sounds, the default coder and tools add isolated clicks and 15 dB more error.
-const ENCODER_OPTIONS = [
-    ...["-c:a", "aac", "-b:a", "112k", "-aac_coder", "fast"],
+
+// "fast" has 15 dB less error on tonal sounds, but drops whole bands of noise-like ones.
+// The optional coding tools are off because they add isolated clicks.
+const buildEncoderOptions = (isTonal) => [
+    ...["-c:a", "aac", "-b:a", "112k", "-aac_coder", isTonal ? "fast" : "twoloop"],
     ...["-aac_pns", "0", "-aac_tns", "0", "-aac_is", "0"]
 ];
 
@@ -20,14 +22,14 @@ const splitAdtsFrames = (stream) => {
  * Encodes three periods and keeps the middle one, with its last frame as the priming
  * frame. The MDCT overlap then spans the seam, where plain AAC encoding leaves a click.
  */
-const encodeLoop = ({ loop, outputPath }) => {
+const encodeLoop = ({ loop, isTonal, outputPath }) => {
     const sampleCount = loop.length / CHANNEL_COUNT;
     const frameCount = sampleCount / AAC_FRAME_LENGTH;
     const stream = runFfmpeg(
         [
             ...RAW_INPUT,
             ...["-af", `aloop=loop=2:size=${sampleCount}`],
-            ...ENCODER_OPTIONS,
+            ...buildEncoderOptions(isTonal),
             ...["-bitexact", "-f", "adts", "-"]
         ],
         loop

@@ -13,7 +13,7 @@ const { generateChimes } = require("./generateChimes");
 const { LOOP_DEFINITIONS } = require("./loopDefinitions");
 
 const generateLoop = (sound) => {
-    const { createLoop, durationSeconds } = LOOP_DEFINITIONS[sound.id];
+    const { createLoop, durationSeconds, isTonal } = LOOP_DEFINITIONS[sound.id];
     const loop = createLoop({
         durationSeconds: roundLoopDuration(durationSeconds),
         random: createRandom(crc32(sound.id))
@@ -21,6 +21,7 @@ const generateLoop = (sound) => {
 
     encodeLoop({
         loop: normalizeLoop(loop, getTargetLoudness(sound)),
+        isTonal,
         outputPath: getLoopPath(sound.id)
     });
 };

@@ -18,7 +18,8 @@ const defineNoise = (color, bandHz) => ({
 
 const definePiece = (piece) => ({
     createLoop: (context) => renderPiece({ ...context, piece }),
-    durationSeconds: getPieceDuration(piece)
+    durationSeconds: getPieceDuration(piece),
+    isTonal: true
 });
 
 // Keyed by catalogue id. `createLoop` takes the context `{ durationSeconds, random }`.
@@ -31,11 +32,11 @@ const LOOP_DEFINITIONS = {
     waterfall: { createLoop: createWaterfall, durationSeconds: 48 },
     thunderstorm: { createLoop: createThunderstorm, durationSeconds: 110 },
     wind: { createLoop: createWind, durationSeconds: 80 },
-    crickets: { createLoop: createCrickets, durationSeconds: 60 },
+    crickets: { createLoop: createCrickets, durationSeconds: 60, isTonal: true },
     fireplace: { createLoop: createFireplace, durationSeconds: 70 },
-    "wind-chimes": { createLoop: createWindChimes, durationSeconds: 70 },
+    "wind-chimes": { createLoop: createWindChimes, durationSeconds: 70, isTonal: true },
     fan: { createLoop: createFan, durationSeconds: 48 },
-    clock: { createLoop: createClock, durationSeconds: 48 },
+    clock: { createLoop: createClock, durationSeconds: 48, isTonal: true },
     "record-hiss": { createLoop: createRecordHiss, durationSeconds: 54 },
     "white-noise": defineNoise("white", [40, 12000]),
     "pink-noise": defineNoise("pink", [40, 14000]),

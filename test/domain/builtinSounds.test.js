@@ -10,6 +10,7 @@ import {
     findBuiltinSound,
     getSleepGain
 } from "@/domain/sounds/builtinSounds";
+import { SOUND_CREDITS } from "@/domain/sounds/soundCredits";
 import { getContrastRatio } from "@/theme/colorMath";
 import { colors } from "@/theme/tokens";
 
@@ -68,4 +69,10 @@ test.each([
     ["night-piano", "Composed for Slowdawn"]
 ])("the credit of %s is %j", (soundId, expectedCredit) => {
     expect(findBuiltinSound(soundId).credit).toBe(expectedCredit);
+});
+
+test("every source recording has a credit", () => {
+    const fileNames = SOUND_CREDITS.flatMap(({ recordings }) => recordings).sort();
+
+    expect(fileNames).toEqual(listFileNames("scripts/audio/recordings"));
 });

@@ -14,7 +14,7 @@ const createFireplace = (context) => {
         clips: [
             loadRecording(
                 "fire-small.ogg",
-                `highpass=300,lowpass=9000,${buildTransientLimiter(-20)}`
+                `highpass=300,lowpass=9000,${buildTransientLimiter(-9)}`
             )
         ],
         grainSeconds: 1,
@@ -24,12 +24,11 @@ const createFireplace = (context) => {
 
     return mixLayers([
         { loop: flames, levelDb: 0 },
-        { loop: crackle, levelDb: -4 }
+        { loop: crackle, levelDb: -5 }
     ]);
 };
 
 const createFan = (context) => {
-    // A single playback rate keeps the pitch of the motor constant.
     const motor = createGranularLoop({
         ...context,
         clips: [loadRecording("fan.ogg", "highpass=70")],

@@ -32,7 +32,7 @@ const createThunderLoop = ({ durationSeconds, random }) => {
 
     for (const { clip, playbackRate, ...options } of events) {
         // The fade removes the attack, which would wake the listener.
-        addClip(loop, fadeEdges(changePlaybackRate(clip, playbackRate), 1.2), options);
+        addClip(loop, fadeEdges(changePlaybackRate(clip, playbackRate), 2.5), options);
     }
     return addReverb(loop, { decaySeconds: 5, levelDb: -2, random });
 };
@@ -40,10 +40,15 @@ const createThunderLoop = ({ durationSeconds, random }) => {
 const createThunderstorm = (context) => {
     // The recording's thunder starts at 42 s.
     const filter = `atrim=1:41,highpass=60,${buildTransientLimiter(-22)}`;
-    const clips = [loadRecording("rain-heavy.ogg", filter)];
+    const rain = createGranularLoop({
+        ...context,
+        clips: [loadRecording("rain-heavy.ogg", filter)],
+        grainSeconds: 3,
+        playbackRates: [1]
+    });
 
     return mixLayers([
-        { loop: createGranularLoop({ ...context, clips, grainSeconds: 6 }), levelDb: 0 },
+        { loop: rain, levelDb: 0 },
         { loop: createThunderLoop(context), levelDb: 3 }
     ]);
 };

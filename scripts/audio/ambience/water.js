@@ -25,7 +25,6 @@ const createRiver = (context) =>
     });
 
 const createWaterfall = (context) => {
-    // A change of playback rate would be audible in such a steady spectrum.
     const water = createGranularLoop({
         ...context,
         clips: [loadRecording("waterfall.ogg", "highpass=60,highshelf=f=2500:g=-8")],

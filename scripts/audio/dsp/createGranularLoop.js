@@ -11,6 +11,7 @@ const {
 /**
  * Extends short `clips` into a loop that does not repeat. Each of `pans` gets its own
  * sequence of half-overlapping grains, cut at random offsets and `playbackRates`.
+ * A clip with steady resonances needs a single rate, or its pitch audibly drifts.
  */
 const createGranularLoop = ({
     clips,
