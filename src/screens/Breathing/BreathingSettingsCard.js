@@ -31,12 +31,14 @@ const BreathingSettingsCard = ({ settings, onChange, onMeasure }) => (
         />
         <View style={styles.durationRow}>
             <AppText aria-hidden>Duration</AppText>
-            <RangeSlider
-                label="Duration in minutes"
-                range={BREATHING_DURATION_RANGE}
-                value={settings.durationMin}
-                onChange={(durationMin) => onChange({ durationMin })}
-            />
+            <View style={styles.slider}>
+                <RangeSlider
+                    label="Duration in minutes"
+                    range={BREATHING_DURATION_RANGE}
+                    value={settings.durationMin}
+                    onChange={(durationMin) => onChange({ durationMin })}
+                />
+            </View>
             <AppText align="right" color={colors.textSecondary} style={styles.duration}>
                 {formatDuration(settings.durationMin)}
             </AppText>
@@ -53,10 +55,12 @@ const BreathingSettingsCard = ({ settings, onChange, onMeasure }) => (
 const styles = StyleSheet.create({
     durationRow: {
         flexDirection: "row",
+        flexWrap: "wrap",
         alignItems: "center",
-        gap: spacing.md,
+        columnGap: spacing.md,
         minHeight: sizes.row
     },
+    slider: { flexDirection: "row", flexGrow: 1, flexBasis: 100 },
     duration: { minWidth: 52 }
 });
 
