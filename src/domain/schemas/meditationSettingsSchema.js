@@ -1,3 +1,3 @@
 import * as v from "valibot";
 
-export const meditationSettingsSchema = v.object({});
+export const meditationSettingsSchema = v.object({ showCaptions: v.boolean() });
