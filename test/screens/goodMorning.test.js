@@ -68,12 +68,13 @@ test("Done returns to the route that was open", async () => {
     expect(screen.getByRole("heading", { name: "Power nap" })).toBeOnTheScreen();
 });
 
-test("Morning mindfulness opens the morning track", async () => {
+test("Morning mindfulness plays the morning track", async () => {
     await dismissAlarm();
 
     await pressButton("Morning mindfulness");
 
     expect(screen).toHavePathname("/meditation/first-light");
+    expect(screen.getByRole("button", { name: "Pause" })).toBeOnTheScreen();
 });
 
 test("a snooze shows no greeting", async () => {

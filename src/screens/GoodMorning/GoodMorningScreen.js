@@ -1,7 +1,5 @@
-import { useIsFocused, useRouter } from "expo-router";
-import Play from "lucide-react-native/icons/play";
+import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
-import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
 import Button from "@/components/Button";
@@ -15,9 +13,9 @@ import { useLayout } from "@/hooks/useLayout";
 import { selectNow, selectTimeZone } from "@/state/reducers/clockReducer";
 import { selectIsGoodMorningExpired } from "@/state/reducers/goodMorningReducer";
 import { PALETTES } from "@/theme/palettes";
-import { colors } from "@/theme/tokens";
 
 import Greeting from "./Greeting";
+import MindfulnessButton from "./MindfulnessButton";
 import WeatherSummary from "./WeatherSummary";
 
 // Darker than the standard morning sky, so that the clock has a contrast of 3:1.
@@ -27,7 +25,6 @@ const selectDayPeriod = (state) =>
     getDayPeriod(getLocalHour(selectNow(state), selectTimeZone(state)));
 
 const GoodMorningScreen = () => {
-    const router = useRouter();
     const goBack = useGoBack();
     const isFocused = useIsFocused();
     const { isLandscape, isCompact } = useLayout();
@@ -55,22 +52,11 @@ const GoodMorningScreen = () => {
         >
             <HeroLayout hero={<Greeting dayPeriod={dayPeriod} />}>
                 <WeatherSummary />
-                <Button
-                    isSmall={isCompact}
-                    variant="secondary"
-                    icon={Play}
-                    label="Morning mindfulness"
-                    onPress={() => router.replace("/meditation/first-light")}
-                    style={styles.mindfulnessButton}
-                />
+                <MindfulnessButton />
                 <Button label="Done" onPress={goBack} />
             </HeroLayout>
         </Screen>
     );
 };
-
-const styles = StyleSheet.create({
-    mindfulnessButton: { backgroundColor: colors.surface }
-});
 
 export default GoodMorningScreen;
