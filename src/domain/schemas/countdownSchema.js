@@ -1,8 +1,12 @@
-import moment from "moment-timezone";
 import * as v from "valibot";
 
 import { findDesign } from "../countdowns/designs";
-import { createIntegerSchema, createTextSchema, idSchema } from "./fields";
+import {
+    createIntegerSchema,
+    createTextSchema,
+    idSchema,
+    timeZoneSchema
+} from "./fields";
 
 export const MAX_TARGET_YEAR = 2999;
 
@@ -19,10 +23,7 @@ export const countdownSchema = v.object({
         `Choose a date up to the year ${MAX_TARGET_YEAR}.`
     ),
     // The zone in which targetAt was chosen. It fixes the date of an all-day countdown.
-    timeZone: v.pipe(
-        v.string(),
-        v.check((name) => moment.tz.zone(name) !== null)
-    ),
+    timeZone: timeZoneSchema,
     allDay: v.boolean(),
     unit: v.picklist(["days", "weeks", "minutes"]),
     designId: v.pipe(
