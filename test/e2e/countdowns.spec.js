@@ -1,7 +1,10 @@
 import sharp from "sharp";
 
 import { TEXT_AREA } from "../../src/domain/countdowns/cardLayout";
-import { LONG_TEXT_COUNTDOWNS } from "../support/countdownFixtures";
+import {
+    LONG_TEXT_COUNTDOWNS,
+    createCountdownFixture
+} from "../support/countdownFixtures";
 import { clickButton, expect, openApp, test } from "./support/appPage";
 
 const DEFAULT_DESIGN_PATH = "assets/countdowns/101.webp";
@@ -47,6 +50,20 @@ test("Share captures the design and its text in a PNG 1080 pixels wide", async (
     });
     expect(await getChangedFraction(imagePath, ILLUSTRATION_REGION)).toBeLessThan(0.01);
     expect(await getChangedFraction(imagePath, VALUE_REGION)).toBeGreaterThan(0.05);
+});
+
+test("dragging a card to the left deletes it", async ({ page }) => {
+    await openApp(page, {
+        route: "/countdowns",
+        collections: { countdowns: [createCountdownFixture()] }
+    });
+    await page.getByRole("button", { name: /^Madeira/ }).hover();
+
+    await page.mouse.down();
+    await page.mouse.move(10, 200, { steps: 20 });
+    await page.mouse.up();
+
+    await expect(page.getByText("No countdowns yet")).toBeVisible();
 });
 
 const measureTextArea = (element) => ({

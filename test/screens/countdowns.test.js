@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "expo-router/testing-library";
+import { Dimensions } from "react-native";
 
 import { getCardLabels, renderCountdowns } from "../support/countdownScreens";
 import { swipeRowLeft } from "../support/formControls";
@@ -36,6 +37,22 @@ test("a card updates each minute", async () => {
 
     expect(getCardLabels()).toEqual(["Madeira, 9 minutes, 11 January 2027, 14:10"]);
 });
+
+test.each([
+    [1, 0],
+    [2, 1]
+])(
+    "at font scale %d a card has %d scalable captions",
+    async (fontScale, expectedCount) => {
+        Dimensions.set({ window: { ...Dimensions.get("window"), fontScale } });
+
+        await renderCountdowns([{}]);
+
+        expect(screen.queryAllByText("Madeira 10 days 21 January 2027")).toHaveLength(
+            expectedCount
+        );
+    }
+);
 
 test("a swipe deletes a countdown", async () => {
     const { services } = await renderCountdowns([{}]);

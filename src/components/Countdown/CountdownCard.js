@@ -29,7 +29,7 @@ const CountdownCard = ({ countdown, width, isRounded = true, imageProps }) => {
 };
 
 const styles = StyleSheet.create({
-    card: { overflow: "hidden", backgroundColor: colors.surface },
+    card: { overflow: "hidden", pointerEvents: "none", backgroundColor: colors.surface },
     rounded: { borderRadius: radii.card }
 });
 

@@ -7,6 +7,7 @@ import { fonts } from "@/theme/tokens";
 import { getRemainingFontSizes, getTitleMetrics } from "./fontSizes";
 
 const TARGET_FONT_SIZE = 14;
+const MIN_VALUE_HEIGHT = 52;
 const LINE_HEIGHT_EM = 1.17;
 const UNIT_GAP_EM = 0.25;
 
@@ -39,11 +40,13 @@ const CountdownText = ({ countdown, color, scale }) => {
             <Text {...getTextProps(fonts.medium, titleFontSize, lineCount)}>
                 {countdown.title}
             </Text>
-            <View style={[styles.row, { gap: unitFontSize * UNIT_GAP_EM * scale }]}>
-                <Text {...getTextProps(fonts.light, valueFontSize)}>{value}</Text>
-                {unit && (
-                    <Text {...getTextProps(fonts.regular, unitFontSize)}>{unit}</Text>
-                )}
+            <View style={[styles.remaining, { minHeight: MIN_VALUE_HEIGHT * scale }]}>
+                <View style={[styles.row, { gap: unitFontSize * UNIT_GAP_EM * scale }]}>
+                    <Text {...getTextProps(fonts.light, valueFontSize)}>{value}</Text>
+                    {unit && (
+                        <Text {...getTextProps(fonts.regular, unitFontSize)}>{unit}</Text>
+                    )}
+                </View>
             </View>
             <Text {...getTextProps(fonts.regular, TARGET_FONT_SIZE)}>{target}</Text>
         </View>
@@ -51,6 +54,7 @@ const CountdownText = ({ countdown, color, scale }) => {
 };
 
 const styles = StyleSheet.create({
+    remaining: { justifyContent: "center" },
     row: { flexDirection: "row", alignItems: "baseline" }
 });
 
