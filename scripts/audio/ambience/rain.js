@@ -3,7 +3,6 @@ const { crossfadeLoop } = require("../dsp/loop");
 const { addReverb, mixLayers } = require("../dsp/mixing");
 const {
     addClip,
-
     changePlaybackRate,
     createSilence,
     fadeEdges
