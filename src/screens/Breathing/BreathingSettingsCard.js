@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     durationRow: {
         flexDirection: "row",
         flexWrap: "wrap",
+        alignContent: "center",
         alignItems: "center",
         columnGap: spacing.md,
         minHeight: sizes.row
