@@ -1,6 +1,7 @@
 import { screen } from "expo-router/testing-library";
 
-import { moveSlider, renderNewAlarmEditor } from "../support/alarmScreens";
+import { renderNewAlarmEditor } from "../support/alarmScreens";
+import { moveSlider } from "../support/formControls";
 import { getSkyHue, pressButton } from "../support/renderApp";
 
 test("check 2: a 15 min sunrise runs from red at 06:45 to yellow at 07:00", async () => {

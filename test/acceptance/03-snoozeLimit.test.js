@@ -1,6 +1,7 @@
 import { screen } from "expo-router/testing-library";
 
-import { moveSlider, renderNewAlarmEditor } from "../support/alarmScreens";
+import { renderNewAlarmEditor } from "../support/alarmScreens";
+import { moveSlider } from "../support/formControls";
 import { pressButton } from "../support/renderApp";
 
 test("check 3: two snoozes of 5 min ring at +5 and +10, then Snooze is hidden", async () => {

@@ -1,8 +1,8 @@
 import { screen } from "expo-router/testing-library";
 
-import { enterText, renderAlarmList } from "../support/alarmScreens";
+import { renderAlarmList } from "../support/alarmScreens";
 import { parseTime } from "../support/fixtures";
-import { turnTimeWheel } from "../support/formControls";
+import { enterText, turnTimeWheel } from "../support/formControls";
 import { pressButton } from "../support/renderApp";
 
 const addAlarm = async (label, timeMinutes) => {

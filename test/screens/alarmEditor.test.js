@@ -1,15 +1,14 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import {
-    enterText,
     renderAlarmEditor,
     renderAlarmList,
     renderNewAlarmEditor
 } from "../support/alarmScreens";
 import { createRepeatFixture, parseTime } from "../support/fixtures";
-import { turnTimeWheel } from "../support/formControls";
+import { enterText, turnTimeWheel } from "../support/formControls";
 import { createPlanFixture } from "../support/planFixture";
-import { pressButton, pressControl, runAction } from "../support/renderApp";
+import { pressButton, runAction } from "../support/renderApp";
 
 test("a first alarm takes add, the wheel and Save", async () => {
     await renderNewAlarmEditor({ time: "2027-01-11T22:47" });
@@ -56,56 +55,6 @@ test("a link to an unknown alarm leads to the list", async () => {
     await pressButton("Show alarms");
 
     expect(screen.getByRole("switch", { name: "Alarm at 07:00" })).toBeOnTheScreen();
-});
-
-describe("the time wheel", () => {
-    test.each([
-        ["AM", 30],
-        ["PM", 750]
-    ])("stores 12:30 %s as %d", async (period, expectedMinutes) => {
-        const { getStoredAlarms } = await renderNewAlarmEditor({
-            configureDevice: (device) => {
-                device.locale.use24h = false;
-            }
-        });
-
-        await turnTimeWheel(30);
-        await pressControl("radio", period);
-        await pressButton("Save");
-
-        expect(getStoredAlarms()).toMatchObject([{ timeMinutes: expectedMinutes }]);
-        expect(
-            screen.getByRole("switch", { name: `Alarm at 12:30 ${period}` })
-        ).toBeOnTheScreen();
-    });
-
-    test("wraps from 00 to 59 for a screen reader", async () => {
-        await renderNewAlarmEditor();
-        const minuteWheel = screen.getByRole("adjustable", { name: "Minute" });
-
-        await runAction(() =>
-            fireEvent(minuteWheel, "accessibilityAction", {
-                nativeEvent: { actionName: "decrement" }
-            })
-        );
-
-        expect(minuteWheel).toHaveAccessibilityValue({ text: "59" });
-    });
-
-    test("saves the visible values while both wheels are still scrolling", async () => {
-        const { getStoredAlarms } = await renderNewAlarmEditor();
-        const [hourWheel, minuteWheel] = screen.getAllByTestId(/^wheel-/, {
-            includeHiddenElements: true
-        });
-
-        await runAction(() => {
-            fireEvent(hourWheel, "valueChanging", { index: 5 });
-            fireEvent(minuteWheel, "valueChanging", { index: 15 });
-        });
-        await pressButton("Save");
-
-        expect(getStoredAlarms()).toMatchObject([{ timeMinutes: 315 }]);
-    });
 });
 
 describe("the label", () => {

@@ -1,7 +1,8 @@
 import { screen } from "expo-router/testing-library";
 
-import { enterText, enterTrip, renderAlarmEditor } from "../support/alarmScreens";
+import { enterTrip, renderAlarmEditor } from "../support/alarmScreens";
 import { createRepeatFixture, parseTime } from "../support/fixtures";
+import { enterText } from "../support/formControls";
 import { createPlanFixture } from "../support/planFixture";
 import { pressButton } from "../support/renderApp";
 

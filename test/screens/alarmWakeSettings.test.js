@@ -1,7 +1,8 @@
 import { screen } from "expo-router/testing-library";
 import { Platform } from "react-native";
 
-import { enterText, moveSlider, renderAlarmEditor } from "../support/alarmScreens";
+import { renderAlarmEditor } from "../support/alarmScreens";
+import { enterText, moveSlider } from "../support/formControls";
 import { pressButton, pressControl } from "../support/renderApp";
 
 test("switching the sunrise off stores a lead of 0", async () => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { createAlarmFixture } from "./fixtures";
-import { pressCalendarDate } from "./formControls";
+import { enterText, pressCalendarDate } from "./formControls";
 import { pressButton, renderApp, runAction } from "./renderApp";
 
 const MONDAY_EVENING = "2027-01-11T22:47";
@@ -38,12 +38,6 @@ export const renderNewAlarmEditor = async (options) => {
     await pressButton("New alarm");
     return app;
 };
-
-export const enterText = (label, text) =>
-    runAction(() => fireEvent.changeText(screen.getByLabelText(label), text));
-
-export const moveSlider = (label, value) =>
-    runAction(() => fireEvent(screen.getByLabelText(label), "valueChange", value));
 
 /** Opens the editor's jet-lag planner and fills it in. */
 export const enterTrip = async (cityName, departureDate) => {

@@ -8,6 +8,12 @@ import { formatFullDate } from "@/utils/formatDate";
 
 import { pressButton, pressControl, runAction } from "./renderApp";
 
+export const enterText = (label, text) =>
+    runAction(() => fireEvent.changeText(screen.getByLabelText(label), text));
+
+export const moveSlider = (label, value) =>
+    runAction(() => fireEvent(screen.getByLabelText(label), "valueChange", value));
+
 const turnWheelColumn = (name, index) =>
     runAction(() =>
         fireEvent(
