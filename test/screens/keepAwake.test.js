@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
-import { queryDimmedClock, renderBedside, wakeClock } from "../support/nightClock";
+import { queryDimmedClock, renderAppAtNight, wakeClock } from "../support/nightClock";
 import { pressButton, runAction } from "../support/renderApp";
 
 test.each([
@@ -10,7 +10,7 @@ test.each([
 ])(
     "with keepAwake $keepAwake and isPluggedIn $isPluggedIn, isScreenKeptOn is $expected",
     async ({ keepAwake, isPluggedIn, expected }) => {
-        const { services } = await renderBedside({
+        const { services } = await renderAppAtNight({
             isPluggedIn,
             settings: { keepAwake }
         });
@@ -20,7 +20,7 @@ test.each([
 );
 
 test("unplugging releases the screen", async () => {
-    const { services } = await renderBedside({ isPluggedIn: true });
+    const { services } = await renderAppAtNight({ isPluggedIn: true });
 
     await runAction(() => services.battery.setPluggedIn(false));
 
@@ -28,7 +28,7 @@ test("unplugging releases the screen", async () => {
 });
 
 test("unplugging in the background releases the screen on resume", async () => {
-    const { services } = await renderBedside({ isPluggedIn: true });
+    const { services } = await renderAppAtNight({ isPluggedIn: true });
     await runAction(() => services.appState.setActive(false));
     services.battery.isPluggedIn = false;
 
@@ -38,7 +38,7 @@ test("unplugging in the background releases the screen on resume", async () => {
 });
 
 test("another route releases the screen", async () => {
-    const { services } = await renderBedside({ isPluggedIn: true });
+    const { services } = await renderAppAtNight({ isPluggedIn: true });
 
     await pressButton("Settings");
 
@@ -46,7 +46,7 @@ test("another route releases the screen", async () => {
 });
 
 test("a clock that is kept on dims after 30 s", async () => {
-    const { advanceTo } = await renderBedside({ isPluggedIn: true });
+    const { advanceTo } = await renderAppAtNight({ isPluggedIn: true });
 
     await advanceTo("2027-01-11T23:00:30");
 
@@ -54,7 +54,7 @@ test("a clock that is kept on dims after 30 s", async () => {
 });
 
 test("a woken clock dims again", async () => {
-    const { advanceTo } = await renderBedside({ isPluggedIn: true });
+    const { advanceTo } = await renderAppAtNight({ isPluggedIn: true });
     await advanceTo("2027-01-11T23:00:30");
     await wakeClock();
     expect(queryDimmedClock()).toBeNull();
@@ -65,7 +65,7 @@ test("a woken clock dims again", async () => {
 });
 
 test("a touch restarts the timeout", async () => {
-    const { advanceTo } = await renderBedside({ isPluggedIn: true });
+    const { advanceTo } = await renderAppAtNight({ isPluggedIn: true });
     await advanceTo("2027-01-11T23:00:20");
 
     await runAction(() => fireEvent(screen.getByText("Night piano"), "touchStart"));
@@ -75,7 +75,7 @@ test("a touch restarts the timeout", async () => {
 });
 
 test("a clock that may lock does not dim by itself", async () => {
-    const { advanceTo } = await renderBedside();
+    const { advanceTo } = await renderAppAtNight();
 
     await advanceTo("2027-01-11T23:05");
 
@@ -83,7 +83,7 @@ test("a clock that may lock does not dim by itself", async () => {
 });
 
 test("time on another route does not dim Home", async () => {
-    const { advanceTo } = await renderBedside({ isPluggedIn: true });
+    const { advanceTo } = await renderAppAtNight({ isPluggedIn: true });
     await pressButton("Settings");
     await advanceTo("2027-01-11T23:05");
 

@@ -8,19 +8,19 @@ import { createAlarmFixture, createRepeatFixture } from "../support/fixtures";
 import {
     dimClock,
     queryDimmedClock,
-    renderBedside,
+    renderAppAtNight,
     wakeClock
 } from "../support/nightClock";
 import { runAction } from "../support/renderApp";
 
 const renderDimmedClock = async (options) => {
-    const app = await renderBedside(options);
+    const app = await renderAppAtNight(options);
     await dimClock();
     return app;
 };
 
 test("a tap on the scenery dims to true black at 1% brightness", async () => {
-    const { services } = await renderBedside();
+    const { services } = await renderAppAtNight();
 
     await runAction(() => fireEvent.press(screen.getByTestId("home-backdrop")));
 

@@ -1,25 +1,27 @@
 import { router } from "expo-router";
 import { screen } from "expo-router/testing-library";
 
+import FadeInView from "@/components/FadeInView";
 import HiddenSystemBars from "@/components/HiddenSystemBars";
 
-import { dimClock, queryDimmedClock, renderBedside } from "../support/nightClock";
+import { dimClock, queryDimmedClock, renderAppAtNight } from "../support/nightClock";
 import {
     dragDismissSlider,
     pressButton,
     renderApp,
     runAction
 } from "../support/renderApp";
+import { startTimerFromHome } from "../support/sleepScreens";
 
 const resumeDimmedClockAt = async (time) => {
-    const app = await renderBedside();
+    const app = await renderAppAtNight();
     await dimClock();
     await app.resumeAt(time);
     return app;
 };
 
 test("a route above the dimmed clock has the system's brightness and bars", async () => {
-    const { services } = await renderBedside();
+    const { services } = await renderAppAtNight();
     await dimClock();
 
     await runAction(() => router.navigate("/settings"));
@@ -57,4 +59,13 @@ test("Home is awake after a ring is dismissed", async () => {
 
     expect(screen.getByRole("button", { name: "Alarms" })).toBeOnTheScreen();
     expect(services.brightness.level).toBeNull();
+});
+
+test("a finished sleep timer reveals the dimmed clock without a fade", async () => {
+    const { jumpTo } = await startTimerFromHome();
+
+    await jumpTo("2027-01-11T22:30");
+
+    expect(queryDimmedClock()).toBeOnTheScreen();
+    expect(screen.UNSAFE_queryAllByType(FadeInView)).toHaveLength(0);
 });

@@ -17,10 +17,7 @@ test.each([
     [{ notifications: "granted" }, "All permissions are allowed"],
     [{ notifications: "undetermined" }, "Allow notifications so alarms can ring"],
     [{ notifications: "granted", exactAlarms: "denied" }, "A permission is turned off"],
-    [
-        { notifications: "granted", fullScreen: "denied" },
-        "Your phone’s settings could be better"
-    ]
+    [{ notifications: "granted", fullScreen: "denied" }, "A phone setting needs a look"]
 ])("Settings summarises %j as %s", async (permissions, expectedText) => {
     await renderApp({ route: "/settings", platform: "android", permissions });
 

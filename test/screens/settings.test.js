@@ -1,10 +1,10 @@
 import { screen } from "expo-router/testing-library";
 
 import { parseTime } from "../support/fixtures";
-import { dimClock, renderBedside } from "../support/nightClock";
+import { dimClock, renderAppAtNight } from "../support/nightClock";
 import { pressButton, pressControl } from "../support/renderApp";
 
-const renderSettings = (options) => renderBedside({ route: "/settings", ...options });
+const renderSettings = (options) => renderAppAtNight({ route: "/settings", ...options });
 
 const renderWithUsLocale = () =>
     renderSettings({

@@ -11,6 +11,7 @@ import { createFinishedEventFixture } from "../support/ringEventFixture";
 import { captureScreen } from "./captureScreen";
 
 const alarms = [createAlarmFixture({ label: "Work" })];
+const settings = { lastLat: 53.55, lastLon: 9.99, placeName: "Hamburg" };
 
 const SCENE_TIMES = {
     dawn: "05:42",
@@ -23,7 +24,10 @@ const SCENE_TIMES = {
 
 for (const [sceneName, time] of Object.entries(SCENE_TIMES)) {
     test(`home at ${sceneName}`, async ({ page }) => {
-        await openApp(page, { time: `2027-01-11T${time}`, collections: { alarms } });
+        await openApp(page, {
+            time: `2027-01-11T${time}`,
+            collections: { alarms, settings }
+        });
         await captureScreen(page, `home-${sceneName}`);
     });
 }
@@ -37,14 +41,14 @@ test("home without an alarm, in 12-hour time", async ({ page }) => {
 });
 
 test("home dimmed", async ({ page }) => {
-    await openApp(page, { time: "2027-01-11T03:12", collections: { alarms } });
+    await openApp(page, { time: "2027-01-11T03:12", collections: { alarms, settings } });
     await clickButton(page, /03:12/);
     await page.getByTestId("scenery").waitFor({ state: "detached" });
     await captureScreen(page, "home-dimmed");
 });
 
 test("home with a nap and sleep music", async ({ page }) => {
-    await openApp(page, { route: "/nap", collections: { alarms } });
+    await openApp(page, { route: "/nap", collections: { alarms, settings } });
     await clickButton(page, "Start");
     await clickButton(page, "Back");
     await clickButton(page, "Play Night piano");
@@ -52,7 +56,7 @@ test("home with a nap and sleep music", async ({ page }) => {
 });
 
 test("home with a snoozed alarm", async ({ page }) => {
-    await openApp(page, { time: "2027-01-11T06:30", collections: { alarms } });
+    await openApp(page, { time: "2027-01-11T06:30", collections: { alarms, settings } });
     await jumpTo(page, "2027-01-11T07:00:01");
     await expect
         .poll(async () => (await getPlayingAudio(page))[0]?.currentTime)

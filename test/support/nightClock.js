@@ -3,8 +3,8 @@ import { fireEvent, screen } from "expo-router/testing-library";
 import { createAlarmFixture } from "./fixtures";
 import { renderApp, runAction } from "./renderApp";
 
-/** Renders Home at 23:00 with a daily 07:00 alarm. Other options go to renderApp. */
-export const renderBedside = ({
+/** Renders the app at 23:00 with a daily 07:00 alarm. Other options go to renderApp. */
+export const renderAppAtNight = ({
     isPluggedIn = false,
     alarms = [createAlarmFixture()],
     settings = {},

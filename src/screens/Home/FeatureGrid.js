@@ -9,6 +9,7 @@ import Hourglass from "lucide-react-native/icons/hourglass";
 import Sunset from "lucide-react-native/icons/sunset";
 import Wind from "lucide-react-native/icons/wind";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import AppText from "@/components/AppText";
 import Icon from "@/components/Icon";
@@ -16,6 +17,8 @@ import Touchable from "@/components/Touchable";
 import { useLayout } from "@/hooks/useLayout";
 import { colors, radii, sizes, spacing } from "@/theme/tokens";
 import { clamp } from "@/utils/math";
+
+import { hasLargeText } from "./hasLargeText";
 
 const FEATURES = [
     { label: "Alarms", icon: AlarmClock, route: "/alarms" },
@@ -29,15 +32,25 @@ const FEATURES = [
     { label: "Countdowns", icon: Hourglass, route: "/countdowns" }
 ];
 
-const PORTRAIT_ROWS = [FEATURES.slice(0, 5), FEATURES.slice(5)];
 const MAX_CELL_WIDTH = 104;
+
+const getColumnCount = ({ isLandscape, fontScale }) => {
+    if (hasLargeText(fontScale)) return isLandscape ? 5 : 3;
+    return isLandscape ? 9 : 5;
+};
 
 const FeatureGrid = () => {
     const router = useRouter();
-    const { width, isLandscape } = useLayout();
-    const rows = isLandscape ? [FEATURES] : PORTRAIT_ROWS;
-    const cellWidth = Math.min(width * (isLandscape ? 0.092 : 0.19), MAX_CELL_WIDTH);
-    const diameter = Math.max(cellWidth * 0.62, sizes.touchTarget);
+    const layout = useLayout();
+    const insets = useSafeAreaInsets();
+    const columnCount = getColumnCount(layout);
+    const gridWidth = Math.min(
+        layout.width - insets.left - insets.right,
+        columnCount * MAX_CELL_WIDTH * layout.fontScale
+    );
+    const cellWidth = (gridWidth - spacing.lg) / columnCount;
+    const diameter = clamp(cellWidth * 0.6, sizes.touchTarget, sizes.button);
+    const fontSize = clamp(cellWidth / layout.fontScale / 6, 11, 15);
 
     const renderFeature = ({ label, icon, route }) => (
         <Touchable
@@ -48,21 +61,22 @@ const FeatureGrid = () => {
             <View style={[styles.circle, { width: diameter, height: diameter }]}>
                 <Icon glyph={icon} size={diameter * 0.45} />
             </View>
-            <AppText variant="caption" style={{ fontSize: clamp(cellWidth / 6, 11, 15) }}>
+            <AppText variant="caption" style={{ fontSize }}>
                 {label}
             </AppText>
         </Touchable>
     );
 
-    return rows.map((features, rowIndex) => (
-        <View key={rowIndex} style={styles.row}>
-            {features.map(renderFeature)}
+    return (
+        <View style={[styles.grid, { width: gridWidth }]}>
+            {FEATURES.map(renderFeature)}
         </View>
-    ));
+    );
 };
 
 const styles = StyleSheet.create({
-    row: {
+    grid: {
+        alignSelf: "center",
         flexDirection: "row",
         flexWrap: "wrap",
         justifyContent: "center",

@@ -9,7 +9,9 @@ import { getLocalHour } from "@/domain/calendar";
 import { useLayout } from "@/hooks/useLayout";
 import { selectNow, selectTimeZone } from "@/state/reducers/clockReducer";
 import { getHomeScene } from "@/theme/homeScenes";
-import { durations } from "@/theme/tokens";
+import { colors, durations } from "@/theme/tokens";
+
+import { hasLargeText } from "./hasLargeText";
 
 const PORTRAIT_GEOMETRY = {
     horizon: 0.55,
@@ -23,13 +25,15 @@ const LANDSCAPE_GEOMETRY = {
 };
 // Darkens the ridges behind the translucent controls.
 const SCRIM_COLORS = ["rgba(6, 8, 24, 0)", "rgba(6, 8, 24, 0.34)"];
+// Large text moves the controls over the bright horizon, so the whole scene is darkened.
+const LARGE_TEXT_SCRIM_COLORS = [colors.scrim, colors.scrim];
 
 const selectScene = (state) =>
     getHomeScene(getLocalHour(selectNow(state), selectTimeZone(state)));
 
 /** The scenery of the current hour. A new scene fades in over the previous one. */
 const HomeScenery = ({ hasMoon }) => {
-    const { width, height, isLandscape } = useLayout();
+    const { width, height, fontScale, isLandscape } = useLayout();
     const { horizon, sunX, moon } = isLandscape ? LANDSCAPE_GEOMETRY : PORTRAIT_GEOMETRY;
     const scene = useSelector(selectScene);
     const [layers, setLayers] = useState({ back: scene, front: scene });
@@ -60,7 +64,7 @@ const HomeScenery = ({ hasMoon }) => {
                 </FadeInView>
             )}
             <LinearGradient
-                colors={SCRIM_COLORS}
+                colors={hasLargeText(fontScale) ? LARGE_TEXT_SCRIM_COLORS : SCRIM_COLORS}
                 locations={[horizon + 0.03, horizon + 0.13]}
                 style={StyleSheet.absoluteFill}
             />

@@ -12,22 +12,23 @@ const LandscapeLayout = ({ clock, notices, chips }) => (
             <View style={styles.column}>{clock}</View>
             {notices.length > 0 && <View style={styles.column}>{notices}</View>}
         </View>
-        <View style={styles.features}>
-            <FeatureGrid />
-        </View>
+        <View style={styles.middleSpacer} />
+        <FeatureGrid />
+        <View style={styles.bottomSpacer} />
     </>
 );
 
 const styles = StyleSheet.create({
     columns: {
-        flexGrow: 1,
+        flexGrow: 6,
         flexDirection: "row",
         alignItems: "center",
         gap: spacing.screen,
         paddingHorizontal: spacing.screen
     },
     column: { flex: 1, gap: spacing.sm },
-    features: { flexGrow: 2, justifyContent: "flex-end", paddingVertical: spacing.xs }
+    middleSpacer: { flexGrow: 12, minHeight: spacing.xs },
+    bottomSpacer: { flexGrow: 1, minHeight: spacing.xs }
 });
 
 export default LandscapeLayout;

@@ -8,7 +8,7 @@ import HomeToolbar from "./HomeToolbar";
 
 const PortraitLayout = ({ clock, notices, chips }) => {
     const { isCompact } = useLayout();
-    const gap = isCompact ? spacing.sm : spacing.md;
+    const gap = isCompact ? spacing.sm : spacing.lg;
 
     return (
         <>

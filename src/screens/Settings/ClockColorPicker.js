@@ -52,8 +52,8 @@ const styles = StyleSheet.create({
         borderRadius: radii.field,
         backgroundColor: colors.black
     },
-    // Six touch targets need the card's padding on a 320-point screen.
-    swatches: { flexDirection: "row", marginHorizontal: -spacing.md },
+    // The negative margin keeps six targets 44 points wide on a 320-point screen.
+    swatches: { flexDirection: "row", marginHorizontal: -spacing.sm },
     target: {
         flex: 1,
         alignItems: "center",

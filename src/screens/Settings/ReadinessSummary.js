@@ -24,7 +24,7 @@ const SUMMARIES = {
         icon: Check,
         color: colors.accent,
         title: "Ready to wake you",
-        message: "Your phone’s settings could be better"
+        message: "A phone setting needs a look"
     },
     unprompted: {
         icon: BellRing,

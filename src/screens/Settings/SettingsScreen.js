@@ -8,6 +8,7 @@ import { useDispatch, useSelector } from "react-redux";
 
 import Card from "@/components/Card";
 import LinkRow from "@/components/LinkRow";
+import OptionSheet from "@/components/OptionSheet";
 import PermissionBanner from "@/components/PermissionBanner";
 import Screen from "@/components/Screen";
 import ScreenHeader from "@/components/ScreenHeader";
@@ -28,7 +29,11 @@ import { spacing } from "@/theme/tokens";
 
 import NightClockSettings from "./NightClockSettings";
 import ReadinessSummary from "./ReadinessSummary";
-import UnitsSheet, { UNIT_OPTIONS } from "./UnitsSheet";
+
+const UNIT_OPTIONS = {
+    metric: { label: "°C, km/h", description: "Rain in millimetres" },
+    imperial: { label: "°F, mph", description: "Rain in inches" }
+};
 
 const SettingsScreen = () => {
     const dispatch = useDispatch();
@@ -53,8 +58,10 @@ const SettingsScreen = () => {
             />
         ),
         units: (
-            <UnitsSheet
-                selectedUnits={units}
+            <OptionSheet
+                title="Units"
+                options={UNIT_OPTIONS}
+                selectedValue={units}
                 onSelect={(nextUnits) => changeSettings({ units: nextUnits })}
                 onClose={closeSheet}
             />
