@@ -17,7 +17,7 @@ const getUnansweredOccurrences = ({ alarm, adjustPlan, ringEvents }, clock) => {
     const nextEvent = createNextRingEvent({
         alarm,
         adjustPlan,
-        finishedIds: getDismissedIds(ringEvents),
+        dismissedIds: getDismissedIds(ringEvents),
         ...clock
     });
     if (!nextEvent) return [];

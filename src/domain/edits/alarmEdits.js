@@ -39,7 +39,7 @@ export const getFirstAvailableDate = ({ alarm, adjustPlan, ringEvents }, clock) 
     createNextRingEvent({
         alarm: { ...alarm, repeat: DAILY_REPEAT, skipNextDate: null },
         adjustPlan,
-        finishedIds: getDismissedIds(ringEvents),
+        dismissedIds: getDismissedIds(ringEvents),
         ...clock
     }).date;
 

@@ -10,7 +10,7 @@ export const getRingGroups = (
     { alarms, adjustPlans, ringEvents, timeZone },
     groupCount
 ) => {
-    const finishedIds = getDismissedIds(ringEvents);
+    const dismissedIds = getDismissedIds(ringEvents);
     const ringsByInstant = new Map();
     const groups = [];
 
@@ -25,7 +25,7 @@ export const getRingGroups = (
         const followingEvent = createNextRingEvent({
             alarm,
             adjustPlan,
-            finishedIds,
+            dismissedIds,
             now: ringEvent.scheduledAt,
             timeZone
         });

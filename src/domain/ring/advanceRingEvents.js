@@ -57,7 +57,7 @@ export const advanceRingEvents = ({ alarms, adjustPlans, ringEvents, now, timeZo
     const history = ringEvents.filter(
         (event) => isFinished(event) && !isRewound(event, now)
     );
-    const finishedIds = getDismissedIds(history);
+    const dismissedIds = getDismissedIds(history);
     const storedEvents = new Map(
         ringEvents
             .filter((event) => !isFinished(event))
@@ -68,7 +68,7 @@ export const advanceRingEvents = ({ alarms, adjustPlans, ringEvents, now, timeZo
 
     for (const alarm of alarms) {
         const adjustPlan = findAdjustPlan(adjustPlans, alarm);
-        const context = { alarm, adjustPlan, finishedIds, now, timeZone };
+        const context = { alarm, adjustPlan, dismissedIds, now, timeZone };
         const storedEvent = storedEvents.get(alarm.id);
         const { pendingEvent, finishedEvents } = advancePendingEvent(
             storedEvent,

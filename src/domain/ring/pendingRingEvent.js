@@ -12,11 +12,11 @@ import {
 // Bounds the catch-up loop when the system time jumps by years.
 const MAX_CATCH_UP_MS = 7 * DAY_MS;
 
-/** Creates the RingEvent of the first occurrence after `now` that is not finished, or null. */
+/** Creates the RingEvent of the first occurrence after `now` that is not dismissed, or null. */
 export const createNextRingEvent = ({
     alarm,
     adjustPlan,
-    finishedIds,
+    dismissedIds,
     now,
     timeZone
 }) => {
@@ -30,11 +30,11 @@ export const createNextRingEvent = ({
     if (!occurrence) return null;
 
     const ringEvent = createRingEvent({ alarm, ...occurrence, timeZone });
-    if (!finishedIds.has(ringEvent.id)) return ringEvent;
+    if (!dismissedIds.has(ringEvent.id)) return ringEvent;
     return createNextRingEvent({
         alarm,
         adjustPlan,
-        finishedIds,
+        dismissedIds,
         now: occurrence.fireAt,
         timeZone
     });
@@ -88,7 +88,7 @@ const createFollowingEvent = (missedEvent, context) => {
 };
 
 /**
- * Advances one alarm to `now`. `context` is `{ alarm, adjustPlan, finishedIds, now, timeZone }`.
+ * Advances one alarm to `now`. `context` is `{ alarm, adjustPlan, dismissedIds, now, timeZone }`.
  * Returns its unfinished RingEvent (or null) and the RingEvents that finished on the way.
  */
 export const advancePendingEvent = (storedEvent, context) => {

@@ -1,4 +1,3 @@
-import Music from "lucide-react-native/icons/music";
 import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
@@ -7,11 +6,13 @@ import Button from "@/components/Button";
 import Card from "@/components/Card";
 import HeroLayout from "@/components/HeroLayout";
 import LinkRow from "@/components/LinkRow";
+import OptionSheet from "@/components/OptionSheet";
 import PermissionBanner from "@/components/PermissionBanner";
 import SceneryBackground from "@/components/Scenery/SceneryBackground";
 import Screen from "@/components/Screen";
 import ScreenHeader from "@/components/ScreenHeader";
 import SoundPicker from "@/components/SoundPicker/SoundPicker";
+import { getSoundIcon } from "@/components/soundIcons";
 import { DEFAULT_ALARM, getVolumeLimit } from "@/domain/alarm";
 import {
     NAP_DURATION_MIN,
@@ -34,7 +35,6 @@ import { colors } from "@/theme/tokens";
 import { formatTime } from "@/utils/format";
 
 import NapDial from "./NapDial";
-import WakeModeSheet from "./WakeModeSheet";
 import { WAKE_MODES } from "./wakeModes";
 
 const NapReady = () => {
@@ -65,8 +65,10 @@ const NapReady = () => {
             />
         ),
         wakeMode: (
-            <WakeModeSheet
-                selectedMode={napSettings.wakeMode}
+            <OptionSheet
+                title="Wake me with"
+                options={WAKE_MODES}
+                selectedValue={napSettings.wakeMode}
                 onSelect={(mode) => dispatch(napSettingsChanged({ wakeMode: mode }))}
                 onClose={closeSheet}
             />
@@ -96,7 +98,7 @@ const NapReady = () => {
                 <PermissionBanner />
                 <Card>
                     <LinkRow
-                        icon={Music}
+                        icon={getSoundIcon(wakeFields.soundId)}
                         label="Sound"
                         value={soundName}
                         onPress={() => setOpenSheetName("sound")}
