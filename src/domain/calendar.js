@@ -33,5 +33,12 @@ export const getLocalHour = (instant, timeZone) => moment.tz(instant, timeZone).
  */
 export const toInstant = ({ date, timeMinutes, timeZone }) => {
     const wallClockMs = Date.parse(date) + timeMinutes * MINUTE_MS;
-    return wallClockMs + moment.tz.zone(timeZone).parse(wallClockMs) * MINUTE_MS;
+    const zone = moment.tz.zone(timeZone);
+    // zone.parse scans every transition, so it is called only within a day of one.
+    const earlierOffset = zone.utcOffset(wallClockMs - DAY_MS);
+    const isNearTransition = earlierOffset !== zone.utcOffset(wallClockMs + DAY_MS);
+    return (
+        wallClockMs +
+        (isNearTransition ? zone.parse(wallClockMs) : earlierOffset) * MINUTE_MS
+    );
 };
