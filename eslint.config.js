@@ -34,7 +34,14 @@ module.exports = defineConfig([
     { ignores: ["android", "ios", "dist", "coverage", "test-results", "**/.expo"] },
     expoConfig,
     {
-        settings: { "import/resolver": { typescript: { project: "jsconfig.json" } } },
+        settings: {
+            "import/resolver": {
+                typescript: {
+                    project: "jsconfig.json",
+                    extensions: [".js", ".android.js", ".ts", ".json"]
+                }
+            }
+        },
         rules: {
             eqeqeq: "error",
             "no-nested-ternary": "error",

@@ -6,20 +6,13 @@ import { formatPercent } from "@/utils/format";
 
 import AppText from "./AppText";
 import Icon from "./Icon";
-import RangeSlider from "./RangeSlider";
-
-const PERCENT_RANGE = { minimum: 0, maximum: 100 };
+import VolumeSlider from "./VolumeSlider";
 
 /** `volume` is in 0..1. */
 const VolumeRow = ({ label = "Volume", volume, onChange }) => (
     <View style={styles.row}>
         <Icon glyph={Volume2} color={colors.textSecondary} />
-        <RangeSlider
-            label={label}
-            range={PERCENT_RANGE}
-            value={Math.round(volume * 100)}
-            onChange={(percent) => onChange(percent / 100)}
-        />
+        <VolumeSlider label={label} volume={volume} onChange={onChange} />
         <AppText align="right" color={colors.textSecondary} style={styles.value}>
             {formatPercent(volume)}
         </AppText>

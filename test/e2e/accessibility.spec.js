@@ -1,7 +1,7 @@
-import AxeBuilder from "@axe-core/playwright";
+import { AxeBuilder } from "@axe-core/playwright";
 
 import storedItems from "../fixtures/storageFormat1.json";
-import { expect, openApp, test } from "./support/appPage";
+import { expect, jumpTo, openApp, test } from "./support/appPage";
 
 const ROUTES = [
     "/",
@@ -51,7 +51,8 @@ for (const route of ROUTES) {
 }
 
 test("the ringing screen has no WCAG violation", async ({ page }) => {
-    await openApp(page, { time: "2027-01-12T07:00", collections });
+    await openApp(page, { collections });
+    await jumpTo(page, "2027-01-13T07:00");
     await expect(page.getByRole("button", { name: "Snooze" })).toBeVisible();
 
     await expect.poll(() => findViolations(page)).toEqual([]);

@@ -1,5 +1,6 @@
 import { screen } from "expo-router/testing-library";
 
+import { moveSlider } from "../support/formControls";
 import { getPlayingStates, getVolumes } from "../support/playbackDevice";
 import {
     getSkyHue,
@@ -8,7 +9,7 @@ import {
     renderApp,
     runAction
 } from "../support/renderApp";
-import { moveSlider, renderAtBedtime, startTimerFromHome } from "../support/sleepScreens";
+import { renderAtBedtime, startTimerFromHome } from "../support/sleepScreens";
 
 const getReadout = () => screen.getByRole("timer");
 

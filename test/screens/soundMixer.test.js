@@ -1,10 +1,10 @@
 import { screen } from "expo-router/testing-library";
 import { Dimensions } from "react-native";
 
-import { turnTimeWheel } from "../support/formControls";
+import { moveSlider, turnTimeWheel } from "../support/formControls";
 import { getPlayingStates, getVolumes } from "../support/playbackDevice";
 import { pressButton, pressControl, runAction } from "../support/renderApp";
-import { moveSlider, renderAtBedtime } from "../support/sleepScreens";
+import { renderAtBedtime } from "../support/sleepScreens";
 
 const renderEmptyMixer = () =>
     renderAtBedtime("/sounds", { sleepSettings: { mixLayers: [] } });

@@ -1,8 +1,6 @@
-import { fireEvent, screen } from "expo-router/testing-library";
-
 import { parseTime } from "./fixtures";
 import { SLEEP_SETTINGS } from "./playbackDevice";
-import { pressButton, renderApp, runAction } from "./renderApp";
+import { pressButton, renderApp } from "./renderApp";
 
 /** Renders `route` at 22:00 on 11 January. The options are stored collections. */
 export const renderAtBedtime = async (route, { sleepSettings, ...collections } = {}) => {
@@ -29,6 +27,3 @@ export const startTimerFromHome = async (collections) => {
     await pressButton("Start");
     return app;
 };
-
-export const moveSlider = (label, value) =>
-    runAction(() => fireEvent(screen.getByLabelText(label), "valueChange", value));

@@ -6,7 +6,7 @@ import Svg, { Circle } from "react-native-svg";
 import { createRandom } from "@/utils/createRandom";
 
 const getRandom = createRandom(2027);
-const STARS = Array.from({ length: 60 }, () => ({
+const STARS = Array.from({ length: 80 }, () => ({
     x: getRandom(),
     y: getRandom(),
     magnitude: getRandom() ** 3
@@ -25,9 +25,9 @@ const Sky = ({ palette: { sky, starOpacity }, horizon }) => (
                         key={index}
                         cx={`${x * 100}%`}
                         cy={`${y * horizon * 100}%`}
-                        r={0.5 + magnitude * 0.7}
+                        r={0.6 + magnitude * 0.7}
                         fill="#ffffff"
-                        opacity={starOpacity * (0.3 + magnitude * 0.6) * (1 - y)}
+                        opacity={starOpacity * (0.45 + magnitude * 0.5) * (1 - y)}
                     />
                 ))}
             </Svg>

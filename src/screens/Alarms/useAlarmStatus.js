@@ -9,7 +9,7 @@ import { isSkipPending } from "@/domain/edits/skipEdits";
 import { getNextOccurrences } from "@/domain/occurrences";
 import { getPlanName } from "@/domain/planText";
 import { describeSnooze } from "@/domain/ring/ringText";
-import { FALLBACK_SOUND_ID, findBuiltinSound } from "@/domain/sounds/builtinSounds";
+import { FALLBACK_SOUND_NAME } from "@/domain/sounds/fallbackText";
 import { selectTimeFormat } from "@/state/reducers/settingsReducer";
 import {
     selectAdjustPlan,
@@ -70,7 +70,7 @@ export const useAlarmStatus = (alarm) => {
         isSoundMissing && {
             icon: TriangleAlert,
             color: colors.errorText,
-            text: `Sound missing · plays ${findBuiltinSound(FALLBACK_SOUND_ID).name}`
+            text: `Sound missing · plays ${FALLBACK_SOUND_NAME}`
         }
     ].filter(Boolean);
 

@@ -31,7 +31,6 @@ import { selectTimeFormat } from "@/state/reducers/settingsReducer";
 import { selectSoundName } from "@/state/selectors/soundSelectors";
 import { startNap } from "@/state/thunks/fixedAlarmThunks";
 import { PALETTES } from "@/theme/palettes";
-import { colors } from "@/theme/tokens";
 import { formatTime } from "@/utils/format";
 
 import NapDial from "./NapDial";
@@ -114,7 +113,7 @@ const NapReady = () => {
                     label="Start"
                     onPress={() => runAfterPrimer(() => dispatch(startNap()))}
                 />
-                <AppText variant="caption" align="center" color={colors.textSecondary}>
+                <AppText variant="caption" align="center">
                     Wakes you at {formatTime(now + NAP_DURATION_MS, timeFormat)}
                 </AppText>
             </HeroLayout>

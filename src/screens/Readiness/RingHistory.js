@@ -7,15 +7,17 @@ import Card from "@/components/Card";
 import Row from "@/components/Row";
 import { getDisplayLabel } from "@/domain/alarm";
 import { isFinished } from "@/domain/ring/ringEvent";
-import { FALLBACK_SOUND_ID, findBuiltinSound } from "@/domain/sounds/builtinSounds";
-import { describeFallbackReason } from "@/domain/sounds/fallbackText";
+import {
+    FALLBACK_SOUND_NAME,
+    describeFallbackReason
+} from "@/domain/sounds/fallbackText";
 import { selectTimeFormat } from "@/state/reducers/settingsReducer";
 import { selectRingEvents } from "@/state/selectors/ringSelectors";
 import { colors } from "@/theme/tokens";
 import { formatCount, formatShortDate, formatTime } from "@/utils/format";
 
 const MAX_ROW_COUNT = 10;
-const FALLBACK_TEXT = `${findBuiltinSound(FALLBACK_SOUND_ID).name} played instead.`;
+const FALLBACK_TEXT = `${FALLBACK_SOUND_NAME} played instead.`;
 
 const OUTCOME_ROW_PROPS = {
     dismissed: { icon: AlarmClockCheck, iconColor: colors.success, value: "Dismissed" },

@@ -4,14 +4,12 @@ import { useDispatch, useSelector } from "react-redux";
 
 import AppText from "@/components/AppText";
 import IconButton from "@/components/IconButton";
-import RangeSlider from "@/components/RangeSlider";
+import VolumeSlider from "@/components/VolumeSlider";
 import { MAX_LAYER_COUNT, replaceLayer } from "@/domain/sleep/mix";
 import { findBuiltinSound } from "@/domain/sounds/builtinSounds";
 import { selectSleepSettings } from "@/state/reducers/sleepSettingsReducer";
 import { changeMix, toggleMixSound } from "@/state/thunks/mixThunks";
 import { colors, spacing } from "@/theme/tokens";
-
-const PERCENT_RANGE = { minimum: 0, maximum: 100 };
 
 const MixLayers = () => {
     const dispatch = useDispatch();
@@ -27,12 +25,11 @@ const MixLayers = () => {
             <View key={soundId} style={styles.layer}>
                 <AppText style={styles.name}>{name}</AppText>
                 <View style={styles.layerControls}>
-                    <RangeSlider
+                    <VolumeSlider
                         label={`${name} volume`}
-                        range={PERCENT_RANGE}
-                        value={Math.round(volume * 100)}
-                        onChange={(percent) =>
-                            changeLayer({ soundId, volume: percent / 100 })
+                        volume={volume}
+                        onChange={(nextVolume) =>
+                            changeLayer({ soundId, volume: nextVolume })
                         }
                     />
                     <IconButton
