@@ -3,6 +3,7 @@ import { Roboto_300Light } from "@expo-google-fonts/roboto/300Light";
 import { Roboto_400Regular } from "@expo-google-fonts/roboto/400Regular";
 import { Roboto_500Medium } from "@expo-google-fonts/roboto/500Medium";
 import { useFonts } from "expo-font";
+import { NavigationBar } from "expo-navigation-bar";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -23,6 +24,8 @@ const AppProviders = ({ store, services, children }) => {
 
     return (
         <GestureHandlerRootView style={styles.root}>
+            {/* Without this base entry the bar stays hidden after HiddenSystemBars unmounts. */}
+            <NavigationBar hidden={false} />
             <ServicesContext value={services}>
                 <Provider store={store}>
                     <SafeAreaProvider>

@@ -14,7 +14,8 @@ const RangeSlider = ({
     ...sliderProps
 }) => (
     <Slider
-        aria-label={label}
+        // The native slider announces its own value, and ignores aria-label.
+        accessibilityLabel={label}
         aria-valuemin={range.minimum}
         aria-valuemax={range.maximum}
         aria-valuenow={value}

@@ -11,9 +11,9 @@ const Screen = ({ background, overlay, children, style }) => (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, style]}>
         <View style={styles.fill}>
             {background}
-            <SafeAreaView aria-hidden={Boolean(overlay)} style={styles.fill}>
-                {children}
-            </SafeAreaView>
+            <View collapsable={false} aria-hidden={Boolean(overlay)} style={styles.fill}>
+                <SafeAreaView style={styles.fill}>{children}</SafeAreaView>
+            </View>
             {overlay}
         </View>
     </KeyboardAvoidingView>

@@ -1,6 +1,6 @@
 import { screen } from "expo-router/testing-library";
 
-import { pressButton, pressControl, renderApp } from "../support/renderApp";
+import { pressButton, pressControl, renderApp, runAction } from "../support/renderApp";
 
 const startNap = async (options) => {
     const app = await renderApp({ route: "/nap", ...options });
@@ -59,6 +59,14 @@ test("a tap on the dimmed screen shows the minutes left", async () => {
     await pressButton("Brighten the screen");
 
     expect(screen.getByRole("timer", { name: "14 minutes left" })).toBeOnTheScreen();
+});
+
+test("the keep-awake lock is released in the background", async () => {
+    const { services } = await startNap();
+
+    await runAction(() => services.appState.setActive(false));
+
+    expect(services.keepAwake.isScreenKeptOn()).toBe(false);
 });
 
 test("Cancel leaves nothing scheduled", async () => {

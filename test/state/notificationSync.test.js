@@ -72,6 +72,18 @@ test("the backup is delivered when the app's audio stalls", async () => {
     expect(getFirstRingTypes(gateway.getDisplayedEntries())).toContain("backup");
 });
 
+test("a soundless ring always gets its vibrating backup", async () => {
+    const collections = { alarms: [createAlarmFixture({ soundId: "none" })] };
+    const { device, gateway } = await launchWithAlarm({ collections, isActive: true });
+
+    await device.advanceTo("2027-01-11T07:00:30");
+
+    expect(gateway.getDisplayedEntries().at(-1).payload).toMatchObject({
+        type: "backup",
+        soundLevel: "silent"
+    });
+});
+
 test("a Dismiss action ends the service", async () => {
     const { device, gateway } = await launchWithAlarm();
     await device.advanceTo(RING_AT);

@@ -58,7 +58,11 @@ const NightClockHandover = ({ children }) => {
     }, [isHandoverDue]);
 
     return (
-        <View style={styles.fill} onTouchStart={isKeptAwake ? resetIdle : undefined}>
+        <View
+            collapsable={false}
+            style={styles.fill}
+            onTouchStart={isKeptAwake ? resetIdle : undefined}
+        >
             {children}
         </View>
     );

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
 import { useServices } from "@/hooks/useServices";
@@ -28,7 +28,21 @@ const LockScreenRoot = () => {
         }
     }, [backButton, isAppActive, isLoading, isRingActive]);
 
-    return <View style={styles.root}>{isRingActive && <RingingScreen />}</View>;
+    return (
+        <View style={styles.root}>
+            {isRingActive ? (
+                <RingingScreen />
+            ) : (
+                // Android ignores closeActivity while the activity pauses, which leaves it open.
+                <Pressable
+                    role="button"
+                    aria-label="Close"
+                    onPress={backButton.closeActivity}
+                    style={styles.root}
+                />
+            )}
+        </View>
+    );
 };
 
 const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colors.black } });

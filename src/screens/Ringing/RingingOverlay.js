@@ -18,7 +18,8 @@ const RingingOverlay = ({ children }) => {
 
     return (
         <View style={styles.fill}>
-            <View aria-hidden={isRingActive} style={styles.fill}>
+            {/* If aria-hidden unflattened this view, Android would rebuild the navigation stack. */}
+            <View collapsable={false} aria-hidden={isRingActive} style={styles.fill}>
                 {children}
             </View>
             {isRingActive && <RingingScreen />}

@@ -67,12 +67,11 @@ export const registerRingListener = (
         else vibration.stopPattern();
     };
 
+    // A soundless ring is never confirmed: Android can drop the app's vibration unnoticed,
+    // whereas the backup vibrates with alarm usage.
     const needsConfirmation = (state, now) => {
-        const isPerceptible = ringSound
-            ? ringSound.isAdvancing()
-            : selectIsAppActive(state);
         const confirmationAgeMs = Math.abs(now - (selectRingConfirmedAt(state) ?? 0));
-        return isPerceptible && confirmationAgeMs >= CONFIRMATION_INTERVAL_MS;
+        return ringSound?.isAdvancing() && confirmationAgeMs >= CONFIRMATION_INTERVAL_MS;
     };
 
     const updateOutput = ({ dispatch, getState }) => {

@@ -1,5 +1,6 @@
 import { screen } from "expo-router/testing-library";
 
+import { createAlarmFixture } from "../support/fixtures";
 import { pressButton, renderApp } from "../support/renderApp";
 
 const renderWithAlarmsText = (text) =>
@@ -34,6 +35,24 @@ test("a newer storage format asks for an update", async () => {
     await renderWithAlarmsText('{"version":2}');
 
     expect(screen.getByText("Update Slowdawn")).toBeOnTheScreen();
+});
+
+test("a ring shows above the error boundary", async () => {
+    const consoleError = jest.spyOn(console, "error").mockImplementation();
+    const { resumeAt } = await renderApp({
+        collections: { alarms: [createAlarmFixture()] },
+        configureDevice: ({ services }) => {
+            services.battery.addListener = () => {
+                throw new Error("Home cannot mount");
+            };
+        }
+    });
+    consoleError.mockRestore();
+    expect(screen.getByText("Something went wrong")).toBeOnTheScreen();
+
+    await resumeAt("2027-01-12T07:00");
+
+    expect(screen.getByRole("button", { name: "Snooze" })).toBeOnTheScreen();
 });
 
 test("an unknown route leads back to Home", async () => {
