@@ -1,11 +1,15 @@
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { StyleSheet, View } from "react-native";
 
+import { useLayout } from "@/hooks/useLayout";
 import { colors, radii, spacing } from "@/theme/tokens";
 
 import AppText from "./AppText";
 import Button from "./Button";
 import Icon from "./Icon";
+
+// With less room than this for the texts, the button wraps below them.
+const MIN_TEXT_WIDTH = 110;
 
 const TONES = {
     error: {
@@ -25,11 +29,12 @@ const TONES = {
 /** `action` is an optional `{ label, onPress }`. */
 const Banner = ({ tone = "error", icon = TriangleAlert, title, message, action }) => {
     const { backgroundColor, iconColor, messageColor, buttonVariant } = TONES[tone];
+    const { fontScale } = useLayout();
 
     return (
         <View role="alert" style={[styles.banner, { backgroundColor }]}>
             <Icon glyph={icon} color={iconColor} />
-            <View style={styles.texts}>
+            <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
                 <AppText variant="button" style={styles.title}>
                     {title}
                 </AppText>
@@ -53,7 +58,7 @@ const styles = StyleSheet.create({
         paddingLeft: spacing.lg,
         borderRadius: radii.card
     },
-    texts: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+    texts: { flexGrow: 1, flexShrink: 1 },
     title: { fontSize: 16 }
 });
 

@@ -63,7 +63,9 @@ const PresetMixList = () => {
                 ]}
             />
             <AppText variant="title">{name}</AppText>
-            <AppText variant="caption">{describeLayers(layers)}</AppText>
+            <AppText variant="caption" style={styles.caption}>
+                {describeLayers(layers)}
+            </AppText>
         </Touchable>
     );
 
@@ -75,6 +77,8 @@ const PresetMixList = () => {
 };
 
 const styles = StyleSheet.create({
+    // Keeps large text on the scrim and off the sun.
+    caption: { maxWidth: "75%" },
     list: { flexGrow: 1, gap: 10 },
     card: {
         flexGrow: 1,
