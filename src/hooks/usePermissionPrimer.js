@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useSelector } from "react-redux";
 
 import PermissionPrimerSheet from "@/components/PermissionPrimerSheet";
@@ -12,8 +12,11 @@ export const usePermissionPrimer = () => {
     const { notifications } = useSelector(selectPermissions);
     const [pendingRequest, setPendingRequest] = useState(null);
 
-    const runAfterPrimer = (action) =>
-        notifications === "undetermined" ? setPendingRequest({ action }) : action();
+    const runAfterPrimer = useCallback(
+        (action) =>
+            notifications === "undetermined" ? setPendingRequest({ action }) : action(),
+        [notifications]
+    );
 
     const handleContinue = () => {
         setPendingRequest(null);

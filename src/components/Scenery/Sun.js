@@ -1,5 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import Animated, { Easing, useAnimatedStyle, withTiming } from "react-native-reanimated";
+import Animated, {
+    Easing,
+    useAnimatedStyle,
+    useDerivedValue,
+    withTiming
+} from "react-native-reanimated";
 
 import { SECOND_MS } from "@/utils/time";
 
@@ -14,15 +19,12 @@ const CREST_DEPTH = 0.08;
 
 const Sun = ({ sun: { color, altitude }, horizon, x, diameter }) => {
     const glowScale = (diameter * GLOW_SCALE) / GLOW_RASTER_SIZE;
-    const translateY = -altitude * diameter * RISE_IN_DIAMETERS;
+    const animatedAltitude = useDerivedValue(() =>
+        withTiming(altitude, { duration: SECOND_MS, easing: Easing.linear })
+    );
     const altitudeStyle = useAnimatedStyle(() => ({
         transform: [
-            {
-                translateY: withTiming(translateY, {
-                    duration: SECOND_MS,
-                    easing: Easing.linear
-                })
-            }
+            { translateY: -animatedAltitude.get() * diameter * RISE_IN_DIAMETERS }
         ]
     }));
     const position = {

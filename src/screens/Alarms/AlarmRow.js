@@ -1,4 +1,5 @@
 import { useRouter } from "expo-router";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
@@ -98,4 +99,4 @@ const styles = StyleSheet.create({
     dismiss: { margin: spacing.lg, marginTop: 0 }
 });
 
-export default AlarmRow;
+export default memo(AlarmRow);

@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import Sunrise from "lucide-react-native/icons/sunrise";
+import { useCallback } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
@@ -37,11 +38,14 @@ const AlarmsScreen = () => {
     const isEmpty = alarms.length === 0;
     const addAlarm = () => router.navigate("/alarms/new");
 
-    const handleSwitch = (alarmId, enabled) => {
-        const switchAlarm = () => dispatch(setAlarmEnabled({ alarmId, enabled }));
-        if (enabled) runAfterPrimer(switchAlarm);
-        else switchAlarm();
-    };
+    const handleSwitch = useCallback(
+        (alarmId, enabled) => {
+            const switchAlarm = () => dispatch(setAlarmEnabled({ alarmId, enabled }));
+            if (enabled) runAfterPrimer(switchAlarm);
+            else switchAlarm();
+        },
+        [dispatch, runAfterPrimer]
+    );
 
     const nextAlarmCard = !isEmpty && <NextAlarmCard />;
     const listHeader = (hasBanner || !isLandscape) && (
