@@ -1,5 +1,5 @@
 import "@expo/metro-runtime";
-import { AppRegistry, LogBox, Platform } from "react-native";
+import { LogBox, Platform } from "react-native";
 
 import { startApp } from "@/startApp";
 
@@ -14,5 +14,4 @@ globalThis.configureDevServices?.(devServices);
 
 if (Platform.OS === "web") emulatePhoneGestures(document);
 LogBox.ignoreLogs(BROWSER_WARNINGS);
-AppRegistry.setWrapperComponentProvider(() => DevShell);
-startApp(devServices);
+startApp(devServices, DevShell);

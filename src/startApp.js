@@ -1,4 +1,5 @@
 import { registerRootComponent } from "expo";
+import { Fragment } from "react";
 import { AppRegistry } from "react-native";
 
 import App from "./App";
@@ -6,13 +7,15 @@ import AppProviders from "./components/AppProviders";
 import LockScreenRoot from "./screens/Ringing/LockScreenRoot";
 import { startStore } from "./state/startStore";
 
-/** Starts the store and registers the main root and Android's lock-screen root. */
-export const startApp = (services) => {
+/** Starts the store and registers the main root, inside `Wrapper`, and Android's lock-screen root. */
+export const startApp = (services, Wrapper = Fragment) => {
     const store = startStore(services);
 
     const MainRoot = () => (
         <AppProviders store={store} services={services}>
-            <App />
+            <Wrapper>
+                <App />
+            </Wrapper>
         </AppProviders>
     );
 
