@@ -2,9 +2,10 @@ import { getContrastRatio, interpolatePalette, mixHsl } from "./colorMath";
 import { colors } from "./tokens";
 
 // Hue 0, 25 and 50. Mixing in HSL keeps the hue linear between them.
+// The first middle colour is fully saturated, which limits 8-bit rounding of its hue.
 const SUNRISE_KEYFRAMES = [
     {
-        sky: ["#120202", "#4a0707", "#a31208"],
+        sky: ["#120202", "#4a0000", "#a31208"],
         ridges: ["#5c0b08", "#0c0202"],
         sun: { color: "#ff5a2b", altitude: 0 }
     },

@@ -5,12 +5,12 @@ import { getSunrisePalette, getSunriseRingColors } from "@/theme/sunrise";
 
 const PROGRESS_VALUES = Array.from({ length: 201 }, (_, index) => index / 200);
 
-test("the sky's hue rises linearly from 0 to 50, to the degree", () => {
+test("the sky's hue rises linearly from 0 to 50", () => {
     const hueErrors = PROGRESS_VALUES.map((progress) =>
         Math.abs(colord(getSunrisePalette(progress).sky[1]).hue() - 50 * progress)
     );
 
-    expect(Math.max(...hueErrors)).toBeLessThanOrEqual(1);
+    expect(Math.max(...hueErrors)).toBeLessThan(1);
 });
 
 test("the large text keeps a contrast of 3:1 throughout", () => {
