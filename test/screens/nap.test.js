@@ -35,6 +35,12 @@ test("a denied permission shows the banner and starts no nap", async () => {
     expect(screen.queryByRole("button", { name: "Cancel nap" })).toBeNull();
 });
 
+test("a denied permission hides the wake time", async () => {
+    await startDeniedNap();
+
+    expect(screen.queryByText("Wakes you at 14:20")).toBeNull();
+});
+
 test("the banner opens the notification setting", async () => {
     const { services } = await startDeniedNap();
 

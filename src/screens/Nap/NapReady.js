@@ -7,7 +7,9 @@ import Card from "@/components/Card";
 import HeroLayout from "@/components/HeroLayout";
 import LinkRow from "@/components/LinkRow";
 import OptionSheet from "@/components/OptionSheet";
-import PermissionBanner from "@/components/PermissionBanner";
+import PermissionBanner, {
+    selectHasPermissionBanner
+} from "@/components/PermissionBanner";
 import SceneryBackground from "@/components/Scenery/SceneryBackground";
 import Screen from "@/components/Screen";
 import ScreenHeader from "@/components/ScreenHeader";
@@ -42,6 +44,7 @@ const NapReady = () => {
     const now = useSelector(selectNow);
     const timeFormat = useSelector(selectTimeFormat);
     const napSettings = useSelector(selectNapSettings);
+    const hasPermissionBanner = useSelector(selectHasPermissionBanner);
     const wakeFields = getNapWakeFields(napSettings);
     const wakeMode = WAKE_MODES[napSettings.wakeMode];
     const soundName = useSelector((state) => selectSoundName(state, wakeFields.soundId));
@@ -113,9 +116,11 @@ const NapReady = () => {
                     label="Start"
                     onPress={() => runAfterPrimer(() => dispatch(startNap()))}
                 />
-                <AppText variant="caption" align="center">
-                    Wakes you at {formatTime(now + NAP_DURATION_MS, timeFormat)}
-                </AppText>
+                {!hasPermissionBanner && (
+                    <AppText variant="caption" align="center">
+                        Wakes you at {formatTime(now + NAP_DURATION_MS, timeFormat)}
+                    </AppText>
+                )}
             </HeroLayout>
         </Screen>
     );
